@@ -1,0 +1,3 @@
+import type { Wiring } from './wiring.types';
+
+export const callingWiring: Wiring = {};

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+
+import { useStyles } from '@/hooks/use-styles.hook';
+import { useTheme } from '@/hooks/use-theme.hook';
+
+import { appTextStyles } from './app-text.styles';
+import type { AppTextProps } from './app-text.types';
+
+export function AppText({
+  variant = 'body',
+  tone = 'plain',
+  numeric,
+  centered,
+  style,
+  ...text
+}: AppTextProps): ReactNode {
+  const styles = useStyles(appTextStyles);
+  const color = useTheme().colors.text[tone];
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...text}
+      style={[styles[variant], { color }, numeric && styles.numeric, centered && styles.centered, style]}
+    />
+  );
+}

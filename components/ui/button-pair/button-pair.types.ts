@@ -1,0 +1,6 @@
+import type { ButtonProps } from '../button/button.types';
+
+export interface ButtonPairProps {
+  secondary: ButtonProps;
+  primary: ButtonProps;
+}

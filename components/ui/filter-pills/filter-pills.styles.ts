@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import type { Theme } from '@/constants/theme';
+
+export const filterPillsStyles = ({ colors, space, radius, size }: Theme) =>
+  StyleSheet.create({
+    group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+    target: { minHeight: size.touch, justifyContent: 'center' },
+    pill: {
+      minWidth: 64,
+      paddingHorizontal: space.md,
+      paddingVertical: space.sm,
+      borderRadius: radius.lg,
+      backgroundColor: colors.tint.grey,
+    },
+    chosen: { backgroundColor: colors.fill.brand },
+  });

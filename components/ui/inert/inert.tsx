@@ -1,0 +1,20 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { inertStyles as styles } from './inert.styles';
+
+/** While something covers its content, keeps touches, the keyboard and screen readers out of it. */
+export function Inert({ when, children }: PropsWithChildren<{ when: boolean }>): ReactNode {
+  // React Native's types lack the browser's attribute; phones ignore it.
+  const browserAttribute = { inert: when };
+  return (
+    <View
+      {...browserAttribute}
+      aria-hidden={when}
+      collapsable={false}
+      style={[styles.area, when && styles.inert]}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useStyles } from '@/hooks/use-styles.hook';
+
+import { AppText } from '../app-text/app-text';
+import { Touchable } from '../touchable/touchable';
+import { listRowStyles } from './list-row.styles';
+import type { ListRowProps } from './list-row.types';
+
+export function ListRow({
+  leading,
+  title,
+  titleTone,
+  detail,
+  detailMark,
+  time,
+  status,
+  action,
+  current,
+  ...touchable
+}: ListRowProps): ReactNode {
+  const styles = useStyles(listRowStyles);
+  return (
+    <View style={[styles.row, current && styles.current]}>
+      <Touchable {...touchable} style={styles.target}>
+        {leading}
+        <View style={styles.words}>
+          <View style={styles.line}>
+            <AppText variant="strong" tone={titleTone} numberOfLines={1} style={styles.grow}>
+              {title}
+            </AppText>
+            {!!time && (
+              <AppText variant="caption" tone="muted" numeric maxFontSizeMultiplier={1.3}>
+                {time}
+              </AppText>
+            )}
+          </View>
+          {(!!detail || !!status) && (
+            <View style={styles.line}>
+              {detailMark}
+              <AppText variant="small" tone="muted" numberOfLines={1} style={styles.grow}>
+                {detail}
+              </AppText>
+              {status}
+            </View>
+          )}
+        </View>
+      </Touchable>
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export interface TopBarProps {
+  title: string;
+  subtitle?: ReactNode;
+  onBack?(): void;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { touchableStyles as styles } from './touchable.styles';
+import type { TouchableProps } from './touchable.types';
+
+/** The base of every control: a button that shows when it is pressed or disabled. */
+export function Touchable({ style, ...pressable }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...pressable}
+      style={({ pressed }) => [style, pressed && styles.pressed, pressable.disabled && styles.disabled]}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const BREAKPOINTS = { tablet: 640, desktop: 1024 } as const;

@@ -1,0 +1,51 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['/\\.build/', '<rootDir>/dist/'],
+};
+
+const onNode = (name, extra = {}) => ({
+  ...shared,
+  displayName: name,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+  transform: { '\\.tsx?$': '<rootDir>/test/support/esbuild-transform.js' },
+  ...extra,
+});
+
+const untranspiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'standard-navigation',
+  'nanoid',
+];
+
+const onPhone = (name, platform, folder) => ({
+  ...shared,
+  displayName: name,
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/test/${folder}/**/*.test.ts?(x)`],
+  setupFilesAfterEnv: ['<rootDir>/test/support/view-library-mocks.tsx'],
+  transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    onNode('unit'),
+    onPhone('screens', 'ios', 'screens'),
+    onPhone('android', 'android', 'native'),
+    onPhone('ios', 'ios', 'native'),
+    onNode('server', {
+      globalSetup: '<rootDir>/test/server/support/start-emulators.js',
+      globalTeardown: '<rootDir>/test/server/support/stop-emulators.js',
+    }),
+    onNode('release'),
+  ],
+};

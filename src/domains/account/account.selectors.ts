@@ -1,0 +1,44 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { Account, Identity } from '@/contracts/account';
+import type { Company } from '@/contracts/company';
+import { Failure } from '@/contracts/failures';
+import type { LineSettings } from '@/contracts/line';
+import type { SetupCode } from '@/contracts/setup-code';
+import type { Session } from '@/contracts/stored-account';
+
+import type { Selector } from '../shared/store.types';
+
+export type Stage = 'waiting' | 'license' | 'setup' | 'permissions' | 'phone';
+
+/** The gates: each stage has its own screens, and no others can be reached from it. */
+export const selectStage: Selector<Stage> = ({ account, preferences }) => {
+  if (!account.settled) return 'waiting';
+  if (preferences.licenseAcceptedAt === null) return 'license';
+  if (!account.session) return 'setup';
+  return account.session.permissionsSeen ? 'phone' : 'permissions';
+};
+
+/** This and the selectors built on it serve screens and watchers that exist only while signed in. */
+const selectSession: Selector<Session> = ({ account }) => {
+  if (!account.session) throw new Failure('signed_out');
+  return account.session;
+};
+
+export const selectAccount: Selector<Account> = (state) => selectSession(state).account;
+export const selectCompany: Selector<Company> = (state) => selectSession(state).company;
+export const selectLineSettings: Selector<LineSettings> = (state) => selectSession(state).line;
+export const selectPaused: Selector<boolean> = (state) => selectSession(state).paused;
+export const selectLoginVersion: Selector<number> = (state) => state.account.loginVersion;
+export const selectSignInLost: Selector<boolean> = (state) => state.account.signInLost;
+export const selectSetupLink: Selector<SetupCode | null> = (state) => state.account.setupLink;
+
+export const selectIdentity: Selector<Identity> = createSelector(
+  [selectSession],
+  ({ account, deviceId }) => ({
+    uid: account.id,
+    tenantId: account.tenantId,
+    extension: account.extension,
+    deviceId,
+  }),
+);

@@ -1,0 +1,63 @@
+import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
+
+import type { SetupCode } from '@/contracts/setup-code';
+import type { Session } from '@/contracts/stored-account';
+
+interface AccountState {
+  /** False while stored data is being read or wiped. */
+  settled: boolean;
+  session: Session | null;
+  /** Grows each time that a SIP login is stored. The login itself never enters the store. */
+  loginVersion: number;
+  /** The server sign-in is gone, though this device was not revoked. */
+  signInLost: boolean;
+  setupLink: SetupCode | null;
+}
+
+const initialState: AccountState = {
+  settled: false,
+  session: null,
+  loginVersion: 0,
+  signInLost: false,
+  setupLink: null,
+};
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    sessionSettled(state, { payload }: PayloadAction<Session | null>) {
+      state.settled = true;
+      state.session = payload;
+      state.signInLost = false;
+      state.loginVersion += 1;
+    },
+    sessionChanged(state, { payload }: PayloadAction<Partial<Session>>) {
+      if (state.session) Object.assign(state.session, payload);
+    },
+    signInLost(state) {
+      state.signInLost = true;
+    },
+    signOutBegan(state) {
+      state.settled = false;
+    },
+    setupLinkChanged(state, { payload }: PayloadAction<SetupCode | null>) {
+      state.setupLink = payload;
+    },
+  },
+});
+
+export const { sessionSettled, sessionChanged, signInLost, signOutBegan, setupLinkChanged } =
+  accountSlice.actions;
+
+declare module '@/src/domains/shared/store.types' {
+  interface RootState extends WithSlice<typeof accountSlice> {}
+}
+
+declare module '@/src/domains/shared/alerts.slice' {
+  interface AlertCodes {
+    deviceRevoked: true;
+    alreadySetUp: true;
+    choiceNotStored: true;
+  }
+}

@@ -1,0 +1,33 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Longcord',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  clear: 'Borrar',
+  loading: 'Cargando',
+  save: 'Guardar',
+  delete: 'Eliminar',
+  retry: 'Reintentar',
+  call: 'Llamar',
+  discardTitle: '¿Descartar los cambios?',
+  discardBody: 'Lo que escribiste aquí no se ha guardado.',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  tomorrow: 'Mañana',
+  noInternet: 'Sin internet',
+  tabs: {
+    Keypad: 'Teclado',
+    Calls: 'Llamadas',
+    Contacts: 'Contactos',
+    Chat: 'Chat',
+    Conferences: 'Reuniones',
+  },
+  tabWithCount: (tab, count) => `${tab}, ${count} sin ver`,
+  crashTitle: 'Esta pantalla tuvo un problema',
+  crashHint: 'Si hay una llamada en curso, continúa. No se pierde nada de lo que guardaste.',
+  alerts: { unexpected: 'Algo salió mal. Inténtalo de nuevo.' },
+};

@@ -1,0 +1,6 @@
+import type { CallFunction, SessionBackend } from './session.port';
+
+export interface Backend {
+  call: CallFunction;
+  session: SessionBackend;
+}

@@ -1,0 +1,3 @@
+/** Safe to call twice. */
+export type Unsubscribe = () => void;
+export type Listener<Value> = (value: Value) => void;
