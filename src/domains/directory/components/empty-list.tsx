@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/ui/empty-state/empty-state';
+import type { EmptyStateProps } from '@/components/ui/empty-state/empty-state.types';
+import { Loading } from '@/components/ui/loading/loading';
+import { useText } from '@/src/i18n/use-text.hook';
+
+import { selectSyncState } from '../../mirror/mirror.selectors';
+import { useAppSelector } from '../../shared/components/use-store.hook';
+import { selectOnline } from '../../shared/surroundings.slice';
+
+type EmptyListProps = EmptyStateProps & { collection: Parameters<typeof selectSyncState>[1] };
+
+/** Stands in for a list with no rows. It says "empty" only once that is known. */
+export function EmptyList({ collection, ...empty }: EmptyListProps): ReactNode {
+  const words = useText().contacts;
+  const online = useAppSelector(selectOnline);
+  const sync = useAppSelector((state) => selectSyncState(state, collection));
+
+  if (sync === 'loading') return <Loading />;
+  if (sync === 'failed' && online) {
+    return <EmptyState icon="cloud-offline-outline" title={words.notLoaded} hint={words.notLoadedHint} />;
+  }
+  return <EmptyState {...empty} hint={sync === 'synced' ? empty.hint : words.notSyncedHint} />;
+}
+
+export function NoColleagues(): ReactNode {
+  const words = useText().contacts;
+  return (
+    <EmptyList
+      collection="colleagues"
+      icon="people-outline"
+      title={words.noColleagues}
+      hint={words.noColleaguesHint}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text/app-text';
+import { EmptyState } from '@/components/ui/empty-state/empty-state';
+import { useStyles } from '@/hooks/use-styles.hook';
+import { useText } from '@/src/i18n/use-text.hook';
+
+import { peopleListStyles } from './people-list.styles';
+
+/** A list that fits on two screens is easier to scan without letters in between. */
+const LETTERED_FROM = 20;
+/** Rows beyond the screen are redrawn on every key press of a search, so there are few. */
+const DRAW_DISTANCE = 150;
+const STAYS_PUT = { disabled: true };
+
+interface PeopleListProps<Item> {
+  /** What matches `query`. */
+  items: readonly Item[];
+  query: string;
+  /** Puts a letter above each group while the whole list shows. */
+  initialOf?(item: Item): string;
+  renderRow(item: Item): ReactNode;
+  header?: ReactElement | null;
+}
+
+const idOf = (item: { id: string }): string => item.id;
+
+/** A searched list of any length. A new query starts at the top. */
+export function PeopleList<Item extends { id: string }>({
+  items,
+  query,
+  initialOf,
+  renderRow,
+  header,
+}: PeopleListProps<Item>): ReactNode {
+  const styles = useStyles(peopleListStyles);
+  const words = useText().contacts;
+  const list = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
+
+  if (items.length === 0 && !header) {
+    return <EmptyState icon="search-outline" title={words.noMatch} hint={words.noMatchHint} />;
+  }
+
+  const letterAbove = (item: Item, before: Item | undefined): string | null => {
+    if (!initialOf || query !== '' || items.length < LETTERED_FROM) return null;
+    return before && initialOf(before) === initialOf(item) ? null : initialOf(item);
+  };
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={idOf}
+      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={STAYS_PUT}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      ListHeaderComponent={header}
+      renderItem={({ item, index }) => {
+        const letter = letterAbove(item, items[index - 1]);
+        return (
+          <>
+            {letter && (
+              <AppText variant="label" tone="brand" style={styles.initial}>
+                {letter}
+              </AppText>
+            )}
+            {renderRow(item)}
+          </>
+        );
+      }}
+    />
+  );
+}
