@@ -57,3 +57,15 @@ export const callRecordSchema = z.object({
   quality: z.nullable(callQualitySchema),
 });
 export type CallRecord = z.infer<typeof callRecordSchema>;
+
+function rankOf({ answeredAt, reason }: CallRecord): number {
+  if (answeredAt !== null) return 4;
+  if (reason === 'answered_elsewhere') return 3;
+  if (reason === 'declined') return 2;
+  return reason === 'phone_unreachable' ? 0 : 1;
+}
+
+/** Several devices and the hook report one call, in any order. The one that knows most about it is kept. */
+export function tellsMore(report: CallRecord, known: CallRecord | undefined): boolean {
+  return !known || rankOf(report) > rankOf(known);
+}
