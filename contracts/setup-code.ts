@@ -34,3 +34,11 @@ export function readSetupLink(link: string): SetupCode | null {
   const fields = Object.fromEntries(new URLSearchParams(link.trim().split('#')[1] ?? ''));
   return setupCodeSchema.safeParse({ ...fields, v: Number(fields.v) }).data ?? null;
 }
+
+/** The same, typed into Setup's form. */
+export const manualSetupSchema = z.object({
+  domain: domainField,
+  extension: z.pipe(z.string().check(z.trim()), extensionField),
+  password: passwordField,
+});
+export type ManualSetup = z.infer<typeof manualSetupSchema>;

@@ -9,6 +9,8 @@ export interface DateWords {
   day(at: number): string;
   /** Today, 3:05 PM */
   dayAndTime(at: number): string;
+  /** Mon, Mar 8, 3:05 PM: still true when read tomorrow. */
+  dateAndTime(at: number): string;
   /** For a list row: the time today, then Yesterday, a weekday, a date. */
   brief(at: number): string;
   /** For someone who reads it later, elsewhere: the whole date, the time and the zone. */
@@ -44,6 +46,7 @@ export function createDateWords(
     time,
     day,
     dayAndTime: (at) => `${day(at)}, ${time(at)}`,
+    dateAndTime: (at) => `${dayThisYear(at)}, ${time(at)}`,
     brief(at) {
       const days = daysAgo(at);
       if (days === 0) return time(at);

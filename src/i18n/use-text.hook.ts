@@ -7,7 +7,7 @@ import { es } from './es';
 const DICTIONARIES = { en, es };
 type Language = keyof typeof DICTIONARIES;
 
-interface Wording {
+export interface Wording {
   language: Language;
   text: Dictionary;
   dates: DateWords;

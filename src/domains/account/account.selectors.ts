@@ -4,10 +4,10 @@ import type { Account, Identity } from '@/contracts/account';
 import type { Company } from '@/contracts/company';
 import { Failure } from '@/contracts/failures';
 import type { LineSettings } from '@/contracts/line';
-import type { SetupCode } from '@/contracts/setup-code';
 import type { Session } from '@/contracts/stored-account';
 
 import type { Selector } from '../shared/store.types';
+import type { CodeOffer } from './account.slice';
 
 export type Stage = 'waiting' | 'license' | 'setup' | 'permissions' | 'phone';
 
@@ -31,7 +31,7 @@ export const selectLineSettings: Selector<LineSettings> = (state) => selectSessi
 export const selectPaused: Selector<boolean> = (state) => selectSession(state).paused;
 export const selectLoginVersion: Selector<number> = (state) => state.account.loginVersion;
 export const selectSignInLost: Selector<boolean> = (state) => state.account.signInLost;
-export const selectSetupLink: Selector<SetupCode | null> = (state) => state.account.setupLink;
+export const selectCodeOffer: Selector<CodeOffer | null> = (state) => state.account.codeOffer;
 
 export const selectIdentity: Selector<Identity> = createSelector(
   [selectSession],

@@ -3,6 +3,12 @@ import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolki
 import type { SetupCode } from '@/contracts/setup-code';
 import type { Session } from '@/contracts/stored-account';
 
+/** A setup code that Setup has yet to use. Anyone can send a link, so the user confirms those. */
+export interface CodeOffer {
+  code: SetupCode;
+  source: 'scan' | 'link';
+}
+
 interface AccountState {
   /** False while stored data is being read or wiped. */
   settled: boolean;
@@ -11,7 +17,7 @@ interface AccountState {
   loginVersion: number;
   /** The server sign-in is gone, though this device was not revoked. */
   signInLost: boolean;
-  setupLink: SetupCode | null;
+  codeOffer: CodeOffer | null;
 }
 
 const initialState: AccountState = {
@@ -19,7 +25,7 @@ const initialState: AccountState = {
   session: null,
   loginVersion: 0,
   signInLost: false,
-  setupLink: null,
+  codeOffer: null,
 };
 
 export const accountSlice = createSlice({
@@ -41,14 +47,13 @@ export const accountSlice = createSlice({
     signOutBegan(state) {
       state.settled = false;
     },
-    setupLinkChanged(state, { payload }: PayloadAction<SetupCode | null>) {
-      state.setupLink = payload;
+    codeOffered(state, { payload }: PayloadAction<CodeOffer | null>) {
+      state.codeOffer = payload;
     },
   },
 });
 
-export const { sessionSettled, sessionChanged, signInLost, signOutBegan, setupLinkChanged } =
-  accountSlice.actions;
+export const { sessionSettled, sessionChanged, signInLost, signOutBegan, codeOffered } = accountSlice.actions;
 
 declare module '@/src/domains/shared/store.types' {
   interface RootState extends WithSlice<typeof accountSlice> {}

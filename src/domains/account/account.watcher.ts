@@ -4,7 +4,7 @@ import { readSetupLink } from '@/contracts/setup-code';
 import { alertRaised } from '../shared/alerts.slice';
 import { selectForeground, selectOnline } from '../shared/surroundings.slice';
 import type { AccountWatcher, Watcher } from '../shared/watcher.types';
-import { setupLinkChanged, signInLost } from './account.slice';
+import { codeOffered, signInLost } from './account.slice';
 import { readPermissions } from './permissions.service';
 import { changeSession, refreshLineSettings, restoreSession } from './session.service';
 import { releaseRetiredDevices, signOut } from './sign-out.service';
@@ -21,7 +21,10 @@ export const watchDevice: Watcher = async ({ ports, dispatch, getState, keep, on
   keep(
     ports.device.onLink((link) => {
       const code = readSetupLink(link);
-      if (code) dispatch(getState().account.session ? alertRaised('alreadySetUp') : setupLinkChanged(code));
+      if (code)
+        dispatch(
+          getState().account.session ? alertRaised('alreadySetUp') : codeOffered({ code, source: 'link' }),
+        );
     }),
   );
 };

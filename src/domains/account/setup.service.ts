@@ -10,11 +10,7 @@ import { sessionSettled } from './account.slice';
 import { selectPreferences } from './preferences.slice';
 import { forgetStoredAccounts, signOut } from './sign-out.service';
 
-export type Credentials = Pick<ProvisionRequest, 'domain' | 'extension' | 'proof'>;
-
-export function credentialsOf({ domain, ext, token }: SetupCode): Credentials {
-  return { domain, extension: ext, proof: { token } };
-}
+type Credentials = Pick<ProvisionRequest, 'domain' | 'extension' | 'proof'>;
 
 /** Binds this phone to an extension, or renews the login of the bound one. Rejects with a `Failure`. */
 export const setUpExtension =

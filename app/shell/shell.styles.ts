@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import type { Theme } from '@/constants/theme';
+
+export const shellStyles = ({ colors, space, size, radius }: Theme) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.page },
+    chrome: { flex: 1, backgroundColor: colors.chrome },
+    cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.page },
+    offline: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.sm,
+      padding: space.xs,
+      backgroundColor: colors.fill.amber,
+    },
+    lineStatus: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    lineWords: { flexShrink: 1 },
+    lineNotice: { padding: space.sm, paddingBottom: 0 },
+    settings: {
+      width: size.touch,
+      height: size.touch,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.pill,
+    },
+  });

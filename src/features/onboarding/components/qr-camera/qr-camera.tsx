@@ -1,0 +1,58 @@
+import { CameraView } from 'expo-camera';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text/app-text';
+import { useStyles } from '@/hooks/use-styles.hook';
+
+import { qrCameraStyles } from './qr-camera.styles';
+import type { QrCameraProps } from './qr-camera.types';
+import { prepareQrDecoder } from './qr-decoder';
+
+const REPEAT_AFTER_MS = 5000;
+
+export function QrCamera({ hint, onRead, onFailure }: QrCameraProps): ReactNode {
+  const styles = useStyles(qrCameraStyles);
+  const [decoderReady, setDecoderReady] = useState(false);
+  // Readings pass through state, because in a browser the camera keeps the first callback that it is given.
+  const [reading, setReading] = useState<{ content: string; at: number } | null>(null);
+  const report = useEffectEvent(onRead);
+  const fail = useEffectEvent(onFailure);
+
+  useEffect(() => {
+    prepareQrDecoder().then(
+      () => setDecoderReady(true),
+      () => fail(),
+    );
+  }, []);
+  useEffect(() => {
+    if (reading) report(reading.content);
+  }, [reading]);
+
+  const see = ({ data: content }: { data: string }): void => {
+    const at = Date.now();
+    setReading((last) =>
+      last?.content === content && at - last.at < REPEAT_AFTER_MS ? last : { content, at },
+    );
+  };
+
+  return (
+    <View style={styles.stage}>
+      {decoderReady && (
+        <CameraView
+          facing="back"
+          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+          onBarcodeScanned={see}
+          onMountError={onFailure}
+          style={styles.camera}
+        />
+      )}
+      <View style={styles.frame} />
+      <View style={styles.hint}>
+        <AppText variant="small" tone="onFill" centered>
+          {hint}
+        </AppText>
+      </View>
+    </View>
+  );
+}

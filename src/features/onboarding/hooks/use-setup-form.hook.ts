@@ -1,0 +1,71 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useRef, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { reasonOf, type FailureReason } from '@/contracts/failures';
+import { manualSetupSchema, type ManualSetup, type SetupCode } from '@/contracts/setup-code';
+import { setUpExtension } from '@/src/domains/account/setup.service';
+import { useAppDispatch } from '@/src/domains/shared/components/use-store.hook';
+import { useText } from '@/src/i18n/use-text.hook';
+
+export interface SetupForm extends Pick<UseFormReturn<ManualSetup>, 'control' | 'setFocus'> {
+  busy: boolean;
+  /** Why the last attempt failed, in words. */
+  failure: string | null;
+  submit(): void;
+  submitCode(code: SetupCode): void;
+  /** Runs one step at a time, as `busy`, and turns its rejection into `failure`. */
+  attempt<Result>(step: () => Promise<Result>): Promise<Result | undefined>;
+}
+
+export function useSetupForm(known: Omit<ManualSetup, 'password'>, onDone?: () => void): SetupForm {
+  const text = useText();
+  const dispatch = useAppDispatch();
+  const { control, setFocus, handleSubmit, reset } = useForm<ManualSetup>({
+    resolver: standardSchemaResolver(manualSetupSchema),
+    defaultValues: { domain: known.domain, extension: known.extension, password: '' },
+  });
+  const [outcome, setOutcome] = useState<FailureReason | 'busy' | null>(null);
+  const running = useRef(false);
+  const codeToken = useRef<string | null>(null);
+
+  const attempt: SetupForm['attempt'] = async (step) => {
+    if (running.current) return;
+    running.current = true;
+    setOutcome('busy');
+    try {
+      const result = await step();
+      setOutcome(null);
+      return result;
+    } catch (error) {
+      setOutcome(reasonOf(error));
+    } finally {
+      running.current = false;
+    }
+  };
+
+  const submit = (): void =>
+    void handleSubmit(({ password, ...address }) =>
+      attempt(async () => {
+        // A retry of a scanned code stays a token, which a lock on guesses does not touch.
+        const proof = password === codeToken.current ? { token: password } : { password };
+        await dispatch(setUpExtension({ ...address, proof }));
+        onDone?.();
+      }),
+    )();
+
+  const failures: Partial<Record<FailureReason, string>> = text.onboarding.setup.failures;
+  return {
+    control,
+    setFocus,
+    attempt,
+    submit,
+    busy: outcome === 'busy',
+    failure: outcome && outcome !== 'busy' ? (failures[outcome] ?? text.common.alerts.unexpected) : null,
+    submitCode({ domain, ext, token }) {
+      codeToken.current = token;
+      reset({ domain, extension: ext, password: token });
+      submit();
+    },
+  };
+}
