@@ -10,22 +10,25 @@ import {
 } from '@/src/features/onboarding';
 
 import { Frame } from '../shell/frame';
+import { NavigationRoot } from './navigation-root';
 import { navigatorDefaults, Stack } from './stack';
 
 export function FirstRunNavigator({ stage }: { stage: Stage }): ReactNode {
   return (
-    <Frame>
-      <Stack.Navigator {...navigatorDefaults}>
-        {stage === 'license' && <Stack.Screen name="License" component={LicenseScreen} />}
-        {stage === 'setup' && (
-          <>
-            <Stack.Screen name="Setup" component={SetupScreen} />
-            <Stack.Screen name="Scanner" component={ScannerScreen} />
-            <Stack.Screen name="CameraDenied" component={CameraDeniedScreen} />
-          </>
-        )}
-        {stage === 'permissions' && <Stack.Screen name="Permissions" component={PermissionsScreen} />}
-      </Stack.Navigator>
-    </Frame>
+    <NavigationRoot>
+      <Frame>
+        <Stack.Navigator {...navigatorDefaults}>
+          {stage === 'license' && <Stack.Screen name="License" component={LicenseScreen} />}
+          {stage === 'setup' && (
+            <>
+              <Stack.Screen name="Setup" component={SetupScreen} />
+              <Stack.Screen name="Scanner" component={ScannerScreen} />
+              <Stack.Screen name="CameraDenied" component={CameraDeniedScreen} />
+            </>
+          )}
+          {stage === 'permissions' && <Stack.Screen name="Permissions" component={PermissionsScreen} />}
+        </Stack.Navigator>
+      </Frame>
+    </NavigationRoot>
   );
 }

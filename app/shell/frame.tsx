@@ -1,12 +1,10 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text/app-text';
 import { Icon } from '@/components/ui/icon/icon';
 import { useStyles } from '@/hooks/use-styles.hook';
-import { useTheme } from '@/hooks/use-theme.hook';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { selectOnline } from '@/src/domains/shared/surroundings.slice';
 import { useText } from '@/src/i18n/use-text.hook';
@@ -17,12 +15,7 @@ import { shellStyles } from './shell.styles';
 export function Frame({ strip, children }: PropsWithChildren<{ strip?: ReactNode }>): ReactNode {
   const styles = useStyles(shellStyles);
   const { common } = useText();
-  const { mode, colors } = useTheme();
   const online = useAppSelector(selectOnline);
-  const theme = useMemo(() => {
-    const base = mode === 'dark' ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: colors.page } };
-  }, [mode, colors]);
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.chrome}>
@@ -35,9 +28,7 @@ export function Frame({ strip, children }: PropsWithChildren<{ strip?: ReactNode
           </AppText>
         </View>
       )}
-      <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-        {children}
-      </NavigationContainer>
+      {children}
     </SafeAreaView>
   );
 }

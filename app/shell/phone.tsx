@@ -12,6 +12,7 @@ import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { CallBar, CallOverlay } from '@/src/features/calls';
 import { MicrophoneSheet } from '@/src/features/settings';
 
+import { NavigationRoot } from '../navigation/navigation-root';
 import { PhoneNavigator } from '../navigation/phone.navigator';
 import { Frame } from './frame';
 import { Crashed } from './guarded';
@@ -43,20 +44,22 @@ export function Phone(): ReactNode {
   const styles = useStyles(shellStyles);
   return (
     <GestureHandlerRootView style={styles.page}>
-      <Coverable>
-        <Frame strip={<CallBar />}>
-          <PhoneNavigator />
-        </Frame>
-      </Coverable>
-      <CrashGuard
-        fallback={(retry) => (
-          <View style={styles.cover}>
-            <Crashed onRetry={retry} />
-          </View>
-        )}
-      >
-        <CallOverlay />
-      </CrashGuard>
+      <NavigationRoot>
+        <Coverable>
+          <Frame strip={<CallBar />}>
+            <PhoneNavigator />
+          </Frame>
+        </Coverable>
+        <CrashGuard
+          fallback={(retry) => (
+            <View style={styles.cover}>
+              <Crashed onRetry={retry} />
+            </View>
+          )}
+        >
+          <CallOverlay />
+        </CrashGuard>
+      </NavigationRoot>
     </GestureHandlerRootView>
   );
 }

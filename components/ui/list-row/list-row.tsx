@@ -16,6 +16,7 @@ export function ListRow({
   detailMark,
   time,
   status,
+  trailing,
   action,
   current,
   ...touchable
@@ -46,6 +47,7 @@ export function ListRow({
             </View>
           )}
         </View>
+        {trailing}
       </Touchable>
       {action}
     </View>

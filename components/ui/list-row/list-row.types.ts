@@ -14,6 +14,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   time?: string;
   /** Under the time: an unread pill or a badge. */
   status?: ReactNode;
+  /** A mark after the words, such as a tick box. */
+  trailing?: ReactNode;
   /** A control of its own at the row's end. */
   action?: ReactNode;
   /** Its detail is open beside the list. */

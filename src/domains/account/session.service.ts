@@ -5,6 +5,7 @@ import { preferencesSchema, sessionSchema, type Preferences, type Session } from
 import { alertRaised } from '../shared/alerts.slice';
 import type { Thunk } from '../shared/store.types';
 import { PREFERENCES_KEY, SECRET_KEYS, SESSION_KEY } from './account-keys';
+import { selectAccount } from './account.selectors';
 import { sessionChanged, sessionSettled } from './account.slice';
 import { readPermissions } from './permissions.service';
 import { preferencesChanged, selectPreferences } from './preferences.slice';
@@ -56,3 +57,10 @@ export const refreshLineSettings = (): Thunk<Promise<void>> => async (dispatch, 
   const line = await (await ports.backend()).call('lineSettings', null);
   if (getState().account.session?.deviceId === askedBy) await dispatch(changeSession({ line }));
 };
+
+export const setMobileNumber =
+  (mobileNumber: string | null): Thunk<Promise<void>> =>
+  async (dispatch, getState, ports) => {
+    await (await ports.backend()).call('setMobileNumber', { number: mobileNumber });
+    await dispatch(changeSession({ account: { ...selectAccount(getState()), mobileNumber } }));
+  };
