@@ -1,0 +1,5 @@
+import { testCertificate } from './certificate';
+
+export default function globalSetup() {
+  testCertificate();
+}
