@@ -11,7 +11,8 @@ export const regionField = z.string().check(z.regex(/^[A-Z]{2}$/));
 export const timeField = z.int().check(z.nonnegative());
 
 export function textField(max: number, min = 1): z.ZodMiniString<string> {
-  return z.string().check(z.minLength(min), z.maxLength(max));
+  // zod's own length checks count code points, and would pass emoji that the Firestore rules refuse.
+  return z.string().check(z.refine((text) => text.length >= min && text.length <= max));
 }
 
 export const nameField = textField(LIMITS.nameLength);
