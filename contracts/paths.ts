@@ -1,11 +1,13 @@
-/** Every Firestore collection and fixed document. documents/data.md says who writes and reads each. */
+/** Every Firestore collection and fixed document. documents/server.md says who writes and reads each. */
 export const paths = {
+  phoneSystems: 'phoneSystems',
   phoneSystem: (domain: string): string => `phoneSystems/${domain}`,
   tenant: (tenantId: string): string => `tenants/${tenantId}`,
   extensions: (tenantId: string): string => `tenants/${tenantId}/extensions`,
   bookings: (tenantId: string): string => `tenants/${tenantId}/bookings`,
   directory: (tenantId: string): string => `tenants/${tenantId}/directory`,
   shownPresence: (tenantId: string): string => `tenants/${tenantId}/presence`,
+  ownPresences: 'presence',
   ownPresence: (uid: string): string => `presence/${uid}`,
   account: (uid: string): string => `accounts/${uid}`,
   settings: (uid: string): string => `accounts/${uid}/settings/app`,
@@ -21,4 +23,7 @@ export const paths = {
   sipSecrets: 'sipSecrets',
   setupTokens: 'setupTokens',
   rateLimits: 'rateLimits',
+  deviceBindings: 'deviceBindings',
+  sealingKey: 'server/sealingKey',
+  presenceSweep: 'server/presenceSweep',
 } as const;

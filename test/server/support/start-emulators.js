@@ -1,6 +1,9 @@
-const { require: requireTypeScript } = require('tsx/cjs/api');
+const { register } = require('tsx/cjs/api');
 
+// Jest does not resolve `@/` in a global setup.
 module.exports = async () => {
-  const { startEmulators } = requireTypeScript('../../../dev/emulators/start-emulators.ts', module.filename);
+  const unregister = register();
+  const { startEmulators } = require('../../../dev/emulators/start-emulators.ts');
+  unregister();
   globalThis.emulators = await startEmulators();
 };

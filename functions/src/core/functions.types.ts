@@ -1,0 +1,2 @@
+/** Cloud Functions, by the names that they are deployed under. */
+export type ServerFunctions = Record<string, (...input: never[]) => unknown>;
