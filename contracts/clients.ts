@@ -19,3 +19,5 @@ export const clientSchema = z.object({
   updatedAt: timeField,
 });
 export type Client = z.infer<typeof clientSchema>;
+/** What the user decides about a client. */
+export type ClientDetails = Pick<Client, (typeof CLIENT_FIELDS)[number]>;

@@ -45,7 +45,7 @@ export const selectSortedColleagues: Selector<Colleague[]> = createSelector(
   colleagueSearch.sort,
 );
 
-const selectExtensionIndex = createSelector(
+export const selectExtensionIndex: Selector<ReadonlyMap<string, Colleague>> = createSelector(
   [selectActiveColleagues],
   (colleagues) => new Map(colleagues.map((colleague) => [colleague.extension, colleague])),
 );

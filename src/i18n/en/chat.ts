@@ -1,1 +1,51 @@
-export const chat = { alerts: {} };
+import { LIMITS } from '@/contracts/limits';
+
+export const chat = {
+  subtitle: 'Messages with your colleagues',
+  newChat: 'New chat',
+  newChatHint: 'Choose a colleague',
+  search: 'Search chats',
+  filters: 'Which chats to show',
+  all: 'All',
+  unread: 'Unread',
+  unreadCount: (count: number): string => `${count} unread`,
+  empty: 'Start a chat with a colleague',
+  emptyHint: 'Messages that you write offline go out when you are back.',
+  allRead: 'Nothing unread',
+  allReadHint: 'New messages show here.',
+  nothingChosen: 'Choose a chat',
+  nothingChosenHint: 'It opens here.',
+  unknownColleague: 'Colleague',
+  draft: (text: string): string => `Draft: ${text}`,
+  viewColleague: 'View colleague',
+
+  messages: 'Messages',
+  noMessages: 'No messages yet',
+  noMessagesHint: (name: string): string => `Write the first one to ${name}.`,
+  firstUnread: 'New messages',
+  toNewest: 'Go to the newest message',
+  olderOffline: 'Older messages load when you are online.',
+  olderFailed: 'Older messages could not be loaded.',
+  marks: { pending: 'Pending', sent: 'Sent', delivered: 'Delivered', read: 'Read', failed: 'Failed' },
+  retryHint: 'Not sent. Tap to retry',
+  options: (sender: string, time: string): string => `Options for the message from ${sender} at ${time}`,
+  you: 'you',
+  message: 'Message',
+  copy: 'Copy',
+  copied: 'Copied',
+  notCopied: 'This could not be copied.',
+  notOpened: 'No app on this device opens that link.',
+  saveAsClient: 'Save as client',
+
+  placeholder: 'Type a message',
+  send: 'Send',
+  length: (length: number): string => `${length} / ${LIMITS.messageLength}`,
+  tooLong: (length: number): string =>
+    `A message holds up to ${LIMITS.messageLength} characters. Shorten this one by ${length - LIMITS.messageLength}, or send it in parts.`,
+  peerLeft: (name: string): string => `${name} is no longer in the directory, so nothing more can be sent.`,
+  failures: {
+    limit_reached: `${LIMITS.unsentMessages} messages are already waiting. Send this one once they have gone.`,
+    storage_full: 'This device is out of storage. Free some space and send again.',
+  },
+  alerts: {},
+};

@@ -51,7 +51,7 @@ export const contacts = {
   addClient: 'Add client',
   newClient: 'New client',
   clientGone: 'This client was deleted',
-  clientGoneWhileEditing: 'This client was deleted on another device. Saving adds them again.',
+  clientGoneWhileEditing: 'This client is no longer stored. Saving adds them again.',
   deleteTitle: (name: string): string => `Delete ${name}?`,
   deleteBody: 'They are removed from all your devices. This cannot be undone.',
   form: {
@@ -94,7 +94,7 @@ export const contacts = {
     empty: 'Your address book is empty',
     emptyHint: 'If you share only some contacts with Longcord, you can add more in Settings.',
     denied: 'Longcord cannot see your contacts',
-    deniedHint: 'Allow access in Settings. Only the people that you pick are imported.',
+    deniedHint: 'Allow access to pick from them. Only the people that you pick are imported.',
     openSettings: 'Open Settings',
     unavailable: 'This device has no address book',
     unreadable: 'The address book could not be read',

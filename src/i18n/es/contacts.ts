@@ -53,7 +53,7 @@ export const contacts: typeof english = {
   addClient: 'Añadir cliente',
   newClient: 'Nuevo cliente',
   clientGone: 'Este cliente se eliminó',
-  clientGoneWhileEditing: 'Este cliente se eliminó en otro dispositivo. Si guardas, se añade de nuevo.',
+  clientGoneWhileEditing: 'Este cliente ya no está guardado. Si guardas, se añade de nuevo.',
   deleteTitle: (name) => `¿Eliminar a ${name}?`,
   deleteBody: 'Se eliminará de todos tus dispositivos. No se puede deshacer.',
   form: {
@@ -97,7 +97,7 @@ export const contacts: typeof english = {
     empty: 'Tu agenda está vacía',
     emptyHint: 'Si solo compartes algunos contactos con Longcord, puedes añadir más en Ajustes.',
     denied: 'Longcord no puede ver tus contactos',
-    deniedHint: 'Permite el acceso en Ajustes. Solo se importan las personas que elijas.',
+    deniedHint: 'Permite el acceso para elegir entre ellos. Solo se importan las personas que elijas.',
     openSettings: 'Abrir Ajustes',
     unavailable: 'Este dispositivo no tiene agenda',
     unreadable: 'No se pudo leer la agenda',

@@ -1,0 +1,47 @@
+import { TIMING } from '@/contracts/limits';
+
+import { selectOnCall } from '../calling/calling.selectors';
+import { selectForeground, selectOnline } from '../shared/surroundings.slice';
+import type { AccountWatcher } from '../shared/watcher.types';
+
+/** Tells the server that this phone is in use, and whether it is in a call. The chosen state goes by the outbox. */
+export const watchHeartbeat: AccountWatcher = async ({
+  ports,
+  identity,
+  getState,
+  keep,
+  onChange,
+  signal,
+}) => {
+  const { presence } = await ports.backend();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let inFlight = false;
+  let waiting = false;
+  /** The server may hold this device's on-call mark. */
+  let marked = false;
+
+  const beat = async (): Promise<void> => {
+    if (signal.aborted) return;
+    waiting = inFlight;
+    if (inFlight) return;
+    const onCall = selectOnCall(getState());
+    // A call that ended in the background owes one more beat, to take its mark away.
+    if (!selectOnline(getState()) || !(selectForeground(getState()) || onCall || marked)) return;
+
+    clearTimeout(timer);
+    timer = setTimeout(beat, TIMING.heartbeatMs);
+    inFlight = true;
+    marked ||= onCall;
+    // A lost beat needs no remedy but the next.
+    const [{ status }] = await Promise.allSettled([presence.beat(identity, onCall)]);
+    if (status === 'fulfilled') marked = onCall;
+    inFlight = false;
+    if (waiting) await beat();
+  };
+
+  keep(() => clearTimeout(timer));
+  onChange(
+    (state) => selectOnline(state) && (selectOnCall(state) ? 'call' : selectForeground(state) || 'hidden'),
+    beat,
+  );
+};
