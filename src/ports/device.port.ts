@@ -59,6 +59,8 @@ export interface Device {
   newSecret(): string;
   /** Hands a number to the phone's own dialler. False when there is none. */
   openDialler(number: string): Promise<boolean>;
+  /** Lets the app be seen and used on a locked Android phone. Only the call screen may be. */
+  showOverLockScreen(shown: boolean): void;
   /** Reports whether there is a network, at once and on every change of network. */
   onNetwork(listener: Listener<boolean>): Unsubscribe;
   /** Reports whether the app is on screen, at once and on every change. */

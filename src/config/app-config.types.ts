@@ -1,0 +1,6 @@
+export interface AppConfig {
+  firebase: {
+    options: { apiKey: string; projectId: string };
+    functionsRegion: string;
+  };
+}
