@@ -17,3 +17,4 @@ export const noticeSchema = z.discriminatedUnion('kind', [
   z.object({ id: idField, createdAt: timeField, kind: z.literal('missed_call'), call: callRecordSchema }),
 ]);
 export type Notice = z.infer<typeof noticeSchema>;
+export type ConferenceNotice = Exclude<Notice, { kind: 'missed_call' }>;
