@@ -58,8 +58,11 @@ export const callRecordSchema = z.object({
 });
 export type CallRecord = z.infer<typeof callRecordSchema>;
 
-function rankOf({ answeredAt, reason }: CallRecord): number {
-  if (answeredAt !== null) return 4;
+/** Kept on the device during calls: what history gets if the app dies before they end. */
+export const unfinishedCallsSchema = z.object({ v: z.literal(1), calls: z.array(callRecordSchema) });
+
+function rankOf({ answeredAt, durationSec, reason }: CallRecord): number {
+  if (answeredAt !== null) return 4 + durationSec;
   if (reason === 'answered_elsewhere') return 3;
   if (reason === 'declined') return 2;
   return reason === 'phone_unreachable' ? 0 : 1;

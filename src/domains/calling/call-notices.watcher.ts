@@ -1,0 +1,62 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { TIMING } from '@/contracts/limits';
+import type { NoticeResponse } from '@/src/ports/push-gateway.port';
+
+import { selectCallerLabel } from '../history/history.selectors';
+import { noticeResponded } from '../shared/openings.slice';
+import type { Selector } from '../shared/store.types';
+import { selectForeground } from '../shared/surroundings.slice';
+import type { AccountWatcher } from '../shared/watcher.types';
+import { selectLiveCalls, selectOnCall } from './calling.selectors';
+import { hangUp, takeCall } from './calling.service';
+import type { Call } from './calling.types';
+
+/** Made from the call's reference, so it is the same when the call is offered again to a restarted app. */
+const noticeIdOf = (call: Call): string => `incoming-${call.recordId}`;
+
+const selectRingingOffScreen = createSelector([selectLiveCalls, selectForeground], (calls, foreground) =>
+  calls.filter((call) => !call.taken && !foreground),
+);
+
+const selectAwakeFor: Selector<'line' | 'call' | null> = (state) => {
+  if (selectOnCall(state)) return 'call';
+  return ['off', 'refused', 'insecure'].includes(state.line.status) ? null : 'line';
+};
+
+export const watchCallNotices: AccountWatcher = ({ ports: { push }, getState, keep, onChange }) => {
+  const missingFrom = (calls: Call[]) => (call: Call) => !calls.some(({ id }) => id === call.id);
+
+  onChange(selectRingingOffScreen, (ringing, before = []) => {
+    for (const call of before.filter(missingFrom(ringing))) void push.dismiss(noticeIdOf(call));
+    for (const call of ringing.filter(missingFrom(before))) {
+      const caller = selectCallerLabel(getState(), call.peer);
+      void push.show({ id: noticeIdOf(call), kind: 'incoming_call', callId: call.id, caller });
+    }
+  });
+  onChange(selectAwakeFor, (purpose) => void push.keepAwake(purpose));
+  keep(() => void push.keepAwake(null));
+};
+
+/** Answer or Decline may be pressed before the app knows of the call. It then waits for as long as a ring lasts. */
+export const watchNoticeAnswers: AccountWatcher = ({ dispatch, getState, onAction, onChange }) => {
+  let waiting: (NoticeResponse & { callId: string; until: number }) | null = null;
+
+  const act = (): void => {
+    if (!waiting || Date.now() > waiting.until) return;
+    const { notice, action, callId } = waiting;
+    const call = selectLiveCalls(getState()).find(
+      (one) => one.id === callId || noticeIdOf(one) === notice.id,
+    );
+    if (!call) return;
+    waiting = null;
+    if (!call.taken) dispatch(action === 'answer' ? takeCall(call.id) : hangUp(call.id));
+  };
+
+  onAction(noticeResponded, ({ payload }) => {
+    if (payload.notice.kind !== 'incoming_call' || payload.action === 'open') return;
+    waiting = { ...payload, callId: payload.notice.callId, until: Date.now() + TIMING.ringMs };
+    act();
+  });
+  onChange(selectLiveCalls, act);
+};

@@ -1,0 +1,42 @@
+import { createSlice, original, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
+
+import { advance, NO_CALLS } from './calling.rules';
+import type { CallsEvent } from './calling.types';
+
+export const callingSlice = createSlice({
+  name: 'calling',
+  initialState: NO_CALLS,
+  reducers: {
+    happened: {
+      prepare: (event: CallsEvent) => ({ payload: { event, at: Date.now() } }),
+      reducer: (calls, { payload }: PayloadAction<{ event: CallsEvent; at: number }>) =>
+        advance(original(calls) ?? calls, payload.event, payload.at),
+    },
+  },
+});
+
+export const { happened } = callingSlice.actions;
+
+declare module '@/src/domains/shared/store.types' {
+  interface RootState extends WithSlice<typeof callingSlice> {}
+}
+
+declare module '@/src/domains/shared/alerts.slice' {
+  interface AlertCodes {
+    notANumber: true;
+    callOffline: true;
+    callLinePaused: true;
+    callLineRefused: true;
+    tooManyCalls: true;
+    stillConnecting: true;
+    emergencyByPhoneSystem: true;
+    emergencyUnreachable: true;
+    holdRefused: true;
+    resumeRefused: true;
+    transferBusy: true;
+    transferUnknown: true;
+    transferUnavailable: true;
+    transferRefused: true;
+    routeRefused: true;
+  }
+}
