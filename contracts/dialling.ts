@@ -93,6 +93,9 @@ const isDomestic = (number: PhoneNumber, region: string): boolean =>
 const parseE164 = (number: string): PhoneNumber | undefined =>
   /^\+\d+$/.test(number) ? parsePhoneNumberFromString(number) : undefined;
 
+/** Undefined for a number that belongs to no country, such as international freephone. */
+export const countryOf = (number: string): string | undefined => parseE164(number)?.country;
+
 /** What the phone system is asked to dial. Extensions and codes pass untouched. */
 export function toWireForm(
   number: string,

@@ -1,6 +1,7 @@
 import type { CallQuality, CallRecord, EndReason } from '@/contracts/calls';
 import { SECOND_MS, TIMING } from '@/contracts/limits';
 
+import { secondsBetween } from '../history/history.rules';
 import type { Call, FinishedCall } from './calling.types';
 
 interface Ending {
@@ -60,7 +61,7 @@ export function recordOf(call: FinishedCall, ownerId: string): CallRecord {
     startedAt,
     answeredAt,
     endedAt,
-    durationSec: Math.floor((endedAt - (answeredAt ?? endedAt)) / SECOND_MS),
+    durationSec: secondsBetween(answeredAt ?? endedAt, endedAt),
     reason,
     quality: quality && eachMeasure((measure) => Math.round(quality.mean[measure] * 10) / 10),
   };

@@ -113,7 +113,8 @@ function advanceCall(calls: Calls, call: Call, event: OneCallEvent, at: number):
 export function advance(calls: Calls, event: CallsEvent, at: number): Calls {
   switch (event.type) {
     case 'placed': {
-      const { callId, peer, consultFor } = event;
+      const { callId, peer } = event;
+      const consultFor = calls.live.find(({ id, taken }) => taken && id === event.consultFor)?.id ?? null;
       const outgoing = { direction: 'out', state: 'connecting', dialled: peer, consultFor } as const;
       const call = { ...incomingCall(callId, callId, peer, at), ...outgoing };
       return turnTo({ ...calls, live: [...calls.live, call] }, callId);

@@ -33,6 +33,12 @@ export const selectOutcome: Selector<FinishedCall | null> = ({ calling: { outcom
 export const selectCallScreenShown: Selector<boolean> = (state) =>
   !!selectRingingCall(state) || (selectOnCall(state) ? !state.calling.minimised : !!selectOutcome(state));
 
+/** The call whose state changed last, for a screen reader. */
+export const selectAnnouncedCall: Selector<Call | null> = (state) => {
+  const { outcome, toneDue } = state.calling;
+  return selectRingingCall(state) ?? (toneDue ? outcome : (selectCurrentCall(state) ?? outcome));
+};
+
 export const selectSound: Selector<CallSound | null> = (state) => {
   if (selectRingingCall(state)) return selectOnCall(state) ? 'waiting' : 'ringtone';
   if (selectCurrentCall(state)?.ringback === 'local') return 'ringback';

@@ -18,7 +18,7 @@ export interface CallOptions {
   /** The digits are a colleague's extension as well as an emergency number, and the user means the colleague. */
   asExtension?: boolean;
   /** Asks the one who is called whether they will take this other call. */
-  consultFor?: string;
+  consultFor?: string | null;
 }
 
 type Target = Exclude<Dialled, { kind: 'empty' | 'invalid' }>;

@@ -16,13 +16,18 @@ const transfer =
     engine.transfer(callId, target);
   };
 
+/** False when the text is no number. */
 export const transferNow =
-  (callId: string, typed: string): Thunk =>
+  (callId: string, typed: string): Thunk<boolean> =>
   (dispatch, getState) => {
     const dialled = dispatch(readDialled(typed));
-    if (!('number' in dialled)) return void dispatch(alertRaised('notANumber'));
+    if (!('number' in dialled)) {
+      dispatch(alertRaised('notANumber'));
+      return false;
+    }
     const number = dialled.kind === 'emergency' ? dialled.digits : dialled.number;
     dispatch(transfer(callId, { number: toWireForm(number, selectCompany(getState())) }));
+    return true;
   };
 
 /** Holds the caller and rings the one who may take them. */

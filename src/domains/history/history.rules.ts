@@ -1,5 +1,5 @@
 import type { CallQuality, CallRecord } from '@/contracts/calls';
-import { LIMITS } from '@/contracts/limits';
+import { LIMITS, SECOND_MS } from '@/contracts/limits';
 
 export type Peer = Pick<CallRecord, 'peerNumber' | 'peerName'>;
 export type Grade = 'good' | 'fair' | 'poor';
@@ -42,6 +42,10 @@ export function gradeOf({ lossPercent, jitterMs, roundTripMs }: CallQuality): Gr
     lossPercent <= worst.lossPercent && jitterMs <= worst.jitterMs && roundTripMs <= worst.roundTripMs;
   if (isWithin(WORST_FOR.good)) return 'good';
   return isWithin(WORST_FOR.fair) ? 'fair' : 'poor';
+}
+
+export function secondsBetween(since: number, until: number): number {
+  return Math.max(0, Math.floor((until - since) / SECOND_MS));
 }
 
 /** 0:07, 12:34, 1:02:03 */

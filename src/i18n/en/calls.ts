@@ -1,4 +1,8 @@
-import type { EndReason } from '@/contracts/calls';
+import type { CallQuality, EndReason } from '@/contracts/calls';
+
+import countries from './countries.json';
+
+type Explanations = Partial<Record<EndReason, string>>;
 
 const reasons: Record<EndReason, string> = {
   hung_up: 'You hung up',
@@ -26,6 +30,7 @@ const reasons: Record<EndReason, string> = {
 
 export const calls = {
   reasons,
+  countries: countries as Record<string, string>,
   advice: {
     busy: 'They are on another call, or turned this one down.',
     not_answered: 'It rang, but nobody picked up.',
@@ -39,17 +44,18 @@ export const calls = {
     no_microphone: 'Allow the microphone, and close any other app that is using it.',
     media_failed: 'This network may be blocking calls. Try another one.',
     insecure_media: 'The phone system offered a call without encryption. Tell your administrator.',
-  },
+  } as Explanations,
   whyMissed: {
     not_answered: 'It rang for 30 seconds with no answer.',
     caller_hung_up: 'The caller hung up while it was ringing.',
     do_not_disturb: 'It did not ring, because Do not disturb was on.',
     phone_unreachable: 'It did not ring, because Longcord was closed, paused or offline.',
     busy: 'It did not ring, because you had too many calls at once.',
-  },
+  } as Explanations,
   privateNumber: 'Private number',
   voicemail: 'Voicemail',
   echoTest: 'Echo test',
+  room: (number: string): string => `Conference room ${number}`,
   extension: (number: string): string => `Extension ${number}`,
 
   keypad: {
@@ -58,13 +64,10 @@ export const calls = {
     callerId: (number: string): string => `Caller ID ${number}`,
     serviceCode: 'Service code',
     outsideCall: 'Outside call',
-    abroad: (country: string): string => `International · ${country}`,
     erase: 'Delete digit',
     redial: 'Redial',
     paste: 'Paste',
     nothingToPaste: 'There is no number to paste. Copy one first.',
-    matches: 'Matching contacts',
-    moreMatches: (count: number): string => `${count} more`,
     addClient: 'Save as client',
   },
   emergency: {
@@ -77,7 +80,6 @@ export const calls = {
 
   status: {
     incoming: 'Incoming call',
-    waiting: 'Call waiting',
     connecting: 'Connecting',
     ringing: 'Ringing',
     active: 'Active',
@@ -105,8 +107,8 @@ export const calls = {
   minimise: 'Minimize call',
   returnToCall: 'Return to call',
   callAgain: 'Call again',
-  answerHolds: (name: string): string => `Answering puts ${name} on hold.`,
-  answerCancels: (name: string): string => `Answering cancels your call to ${name}.`,
+  answerHolds: 'Answering puts your current call on hold.',
+  answerCancels: 'Answering cancels the call that you are placing.',
   answerKeys: 'Enter answers · Esc declines',
   noAudio: 'No audio is coming through. This network may be blocking it.',
   reconnecting: 'The network dropped. Stay on the line while the call comes back.',
@@ -151,8 +153,8 @@ export const calls = {
     length: 'Length',
     result: 'Result',
     quality: 'Quality',
-    measures: (loss: number, jitter: number, roundTrip: number): string =>
-      `${loss}% loss · ${jitter} ms jitter · ${roundTrip} ms round trip`,
+    measures: ({ lossPercent, jitterMs, roundTripMs }: CallQuality): string =>
+      `${lossPercent}% loss, ${Math.round(jitterMs)} ms jitter, ${Math.round(roundTripMs)} ms round trip`,
     callBack: 'Call back',
     viewContact: 'View contact',
     gone: 'This call is no longer in your history',

@@ -1,4 +1,5 @@
 import type { calls as english } from '../en/calls';
+import countries from './countries.json';
 
 export const calls: typeof english = {
   reasons: {
@@ -24,6 +25,7 @@ export const calls: typeof english = {
     media_failed: 'Sin conexión de audio',
     insecure_media: 'Sin cifrado',
   },
+  countries,
   advice: {
     busy: 'Está en otra llamada o rechazó esta.',
     not_answered: 'Sonó, pero nadie contestó.',
@@ -48,6 +50,7 @@ export const calls: typeof english = {
   privateNumber: 'Número privado',
   voicemail: 'Buzón de voz',
   echoTest: 'Prueba de eco',
+  room: (number) => `Sala de reuniones ${number}`,
   extension: (number) => `Extensión ${number}`,
 
   keypad: {
@@ -56,13 +59,10 @@ export const calls: typeof english = {
     callerId: (number) => `Llamas como ${number}`,
     serviceCode: 'Código de servicio',
     outsideCall: 'Llamada externa',
-    abroad: (country) => `Internacional · ${country}`,
     erase: 'Borrar dígito',
     redial: 'Volver a marcar',
     paste: 'Pegar',
     nothingToPaste: 'No hay ningún número que pegar. Copia uno primero.',
-    matches: 'Contactos que coinciden',
-    moreMatches: (count) => `${count} más`,
     addClient: 'Guardar como cliente',
   },
   emergency: {
@@ -75,7 +75,6 @@ export const calls: typeof english = {
 
   status: {
     incoming: 'Llamada entrante',
-    waiting: 'Otra llamada entrante',
     connecting: 'Conectando',
     ringing: 'Sonando',
     active: 'En curso',
@@ -103,8 +102,8 @@ export const calls: typeof english = {
   minimise: 'Minimizar llamada',
   returnToCall: 'Volver a la llamada',
   callAgain: 'Volver a llamar',
-  answerHolds: (name) => `Si contestas, ${name} queda en espera.`,
-  answerCancels: (name) => `Si contestas, se cancela tu llamada a ${name}.`,
+  answerHolds: 'Si contestas, tu llamada actual queda en espera.',
+  answerCancels: 'Si contestas, se cancela la llamada que estás haciendo.',
   answerKeys: 'Intro contesta · Esc rechaza',
   noAudio: 'No llega audio. Puede que esta red lo esté bloqueando.',
   reconnecting: 'La red se cortó. No cuelgues mientras vuelve la llamada.',
@@ -149,8 +148,8 @@ export const calls: typeof english = {
     length: 'Duración',
     result: 'Resultado',
     quality: 'Calidad',
-    measures: (loss, jitter, roundTrip) =>
-      `${String(loss).replace('.', ',')} % de pérdida · ${jitter} ms de variación · ${roundTrip} ms de ida y vuelta`,
+    measures: ({ lossPercent, jitterMs, roundTripMs }) =>
+      `Pérdida ${lossPercent} %, variación ${Math.round(jitterMs)} ms, ida y vuelta ${Math.round(roundTripMs)} ms`,
     callBack: 'Devolver la llamada',
     viewContact: 'Ver contacto',
     gone: 'Esta llamada ya no está en tu historial',

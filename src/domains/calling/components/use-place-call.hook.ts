@@ -13,7 +13,7 @@ import { placeCall, prepareToCall, readDialled, type CallOptions } from '../call
 
 interface PlaceCall {
   /** False when nothing was dialled. The user has then been told why, or backed out. */
-  call(typed: string, options?: Pick<CallOptions, 'peerName'>): Promise<boolean>;
+  call(typed: string, options?: Omit<CallOptions, 'asExtension'>): Promise<boolean>;
   /** False offline, when Call buttons are disabled. */
   canCall: boolean;
 }

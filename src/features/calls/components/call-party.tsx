@@ -1,0 +1,67 @@
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+import { AppText } from '@/components/ui/app-text/app-text';
+import { Avatar } from '@/components/ui/avatar/avatar';
+import { useStyles } from '@/hooks/use-styles.hook';
+import type { Call } from '@/src/domains/calling/calling.types';
+
+import { useCallWords } from '../hooks/use-call-words.hook';
+import { useIsRoomy } from './call-frame';
+import { callPartyStyles } from './call-party.styles';
+import { CallStatus } from './call-status';
+
+interface CallPartyProps {
+  call: Call;
+  /** Leaves its room to something else, where the screen is small. */
+  crowded?: boolean;
+}
+
+const PULSE_MS = 1500;
+
+/** With reduced motion, Reanimated goes straight to the end of the pulse, where it is invisible. */
+function PulsingRing(): ReactNode {
+  const styles = useStyles(callPartyStyles);
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withRepeat(withTiming(1, { duration: PULSE_MS }), -1)), [progress]);
+  const pulse = useAnimatedStyle(() => ({
+    opacity: 0.5 * (1 - progress.get()),
+    transform: [{ scale: 1 + 0.4 * progress.get() }],
+  }));
+  return <Animated.View style={[styles.ring, pulse]} />;
+}
+
+export function CallParty({ call, crowded }: CallPartyProps): ReactNode {
+  const styles = useStyles(callPartyStyles);
+  const { title, detail, avatar } = useCallWords(call);
+  const isRoomy = useIsRoomy();
+  const isBrief = crowded && !isRoomy;
+  const rings = !call.taken || (call.state === 'connecting' && call.ringback !== null);
+
+  return (
+    <View style={[styles.party, isRoomy && !crowded && styles.roomy]}>
+      {!isBrief && (
+        <View style={styles.avatar}>
+          {rings && <PulsingRing />}
+          <Avatar {...avatar} size={80} />
+        </View>
+      )}
+      <AppText
+        role="heading"
+        variant={isRoomy ? 'headline' : 'title'}
+        centered
+        numberOfLines={isBrief ? 1 : 2}
+        maxFontSizeMultiplier={1.3}
+      >
+        {title}
+      </AppText>
+      {!!detail && !isBrief && (
+        <AppText tone="muted" centered numberOfLines={2}>
+          {detail}
+        </AppText>
+      )}
+      <CallStatus call={call} variant="strong" centered />
+    </View>
+  );
+}

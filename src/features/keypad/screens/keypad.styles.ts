@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+
+import { FONTS, type Theme } from '@/constants/theme';
+
+export const keypadStyles = ({ colors, space, size, radius, type }: Theme) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.page },
+    column: {
+      flexGrow: 1,
+      width: '100%',
+      maxWidth: size.column,
+      alignSelf: 'center',
+      paddingBottom: space.xs,
+    },
+    top: { flexGrow: 4, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: space.md },
+    callerId: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xs },
+    bottom: { flexGrow: 1 },
+    number: {
+      width: '100%',
+      minHeight: size.touch,
+      padding: 0,
+      fontFamily: FONTS.semibold,
+      fontSize: type.display.fontSize,
+      fontVariant: ['tabular-nums'],
+      textAlign: 'center',
+      color: colors.text.plain,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+    longNumber: { fontSize: type.heading.fontSize },
+    noNumber: { fontFamily: FONTS.regular, fontSize: type.title.fontSize },
+    destination: { minHeight: type.label.lineHeight },
+    strip: { flexGrow: 0, flexShrink: 0, minHeight: size.touch + space.sm },
+    chips: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.sm,
+      paddingHorizontal: space.md,
+    },
+    chip: {
+      minHeight: size.touch,
+      maxWidth: 260,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.sm,
+      paddingLeft: space.xs,
+      paddingRight: space.md,
+      borderRadius: radius.pill,
+      borderWidth: 1,
+      borderColor: colors.outline,
+    },
+    chipWords: { flexShrink: 1 },
+  });
