@@ -8,7 +8,7 @@ import { noticeResponded } from '../shared/openings.slice';
 import type { Selector } from '../shared/store.types';
 import { selectForeground } from '../shared/surroundings.slice';
 import type { AccountWatcher } from '../shared/watcher.types';
-import { selectLiveCalls, selectOnCall } from './calling.selectors';
+import { selectCallScreenShown, selectLiveCalls, selectOnCall } from './calling.selectors';
 import { hangUp, takeCall } from './calling.service';
 import type { Call } from './calling.types';
 
@@ -24,9 +24,10 @@ const selectAwakeFor: Selector<'line' | 'call' | null> = (state) => {
   return ['off', 'refused', 'insecure'].includes(state.line.status) ? null : 'line';
 };
 
-export const watchCallNotices: AccountWatcher = ({ ports: { push }, getState, keep, onChange }) => {
+export const watchCallNotices: AccountWatcher = ({ ports: { push, device }, getState, keep, onChange }) => {
   const missingFrom = (calls: Call[]) => (call: Call) => !calls.some(({ id }) => id === call.id);
 
+  onChange(selectCallScreenShown, (shown) => device.showOverLockScreen(shown));
   onChange(selectRingingOffScreen, (ringing, before = []) => {
     for (const call of before.filter(missingFrom(ringing))) void push.dismiss(noticeIdOf(call));
     for (const call of ringing.filter(missingFrom(before))) {
@@ -35,7 +36,10 @@ export const watchCallNotices: AccountWatcher = ({ ports: { push }, getState, ke
     }
   });
   onChange(selectAwakeFor, (purpose) => void push.keepAwake(purpose));
-  keep(() => void push.keepAwake(null));
+  keep(() => {
+    device.showOverLockScreen(false);
+    void push.keepAwake(null);
+  });
 };
 
 /** Answer or Decline may be pressed before the app knows of the call. It then waits for as long as a ring lasts. */

@@ -10,11 +10,8 @@ export const NO_CALLS: Calls = {
   currentId: null,
   unlogged: [],
   outcome: null,
-  toneDue: false,
   minimised: false,
 };
-
-const NO_OUTCOME = { outcome: null, toneDue: false };
 
 function incomingCall(id: string, recordId: string, peer: Peer, startedAt: number): Call {
   return {
@@ -44,7 +41,7 @@ function turnTo(calls: Calls, id: string): Calls {
     if (call.id === id) return { ...call, taken: true, hold: null };
     return call.taken ? { ...call, hold: 'user' } : call;
   });
-  return { ...calls, ...NO_OUTCOME, live, currentId: id, minimised: false };
+  return { ...calls, outcome: null, live, currentId: id, minimised: false };
 }
 
 function remove(calls: Calls, call: FinishedCall): Calls {
@@ -54,12 +51,11 @@ function remove(calls: Calls, call: FinishedCall): Calls {
   const left = { ...calls, live, unlogged: [...calls.unlogged, call] };
   if (!call.taken) return left;
 
-  const outcome = { outcome: call, toneDue: true };
-  if (calls.currentId !== call.id) return { ...left, ...outcome };
+  if (calls.currentId !== call.id) return { ...left, outcome: call };
   // The colleague was never reached, so the waiting caller comes back. Anyone else stays on hold.
-  if (call.consultFor && call.answeredAt === null) return { ...turnTo(left, call.consultFor), ...outcome };
+  if (call.consultFor && call.answeredAt === null) return { ...turnTo(left, call.consultFor), outcome: call };
   const currentId = call.consultFor ?? live.filter(({ taken }) => taken).pop()?.id ?? null;
-  return { ...left, ...outcome, currentId };
+  return { ...left, outcome: call, currentId };
 }
 
 function advanceCall(calls: Calls, call: Call, event: OneCallEvent, at: number): Calls {
@@ -122,7 +118,7 @@ export function advance(calls: Calls, event: CallsEvent, at: number): Calls {
     case 'arrived': {
       const call = incomingCall(event.callId, event.recordId, event.peer, at);
       if (!event.doNotDisturb && calls.live.length < MOST_CALLS) {
-        return { ...calls, ...NO_OUTCOME, live: [...calls.live, call] };
+        return { ...calls, outcome: null, live: [...calls.live, call] };
       }
       const reason = event.doNotDisturb ? 'do_not_disturb' : 'busy';
       return remove(calls, finish(call, { type: 'ended', reason }, at));
@@ -136,11 +132,8 @@ export function advance(calls: Calls, event: CallsEvent, at: number): Calls {
     }
     case 'minimised':
       return { ...calls, minimised: event.minimised };
-    case 'toneOver':
-      // A failure stays, with its reason and its redial, until the user has seen it.
-      return { ...calls, toneDue: false, outcome: calls.outcome?.state === 'failed' ? calls.outcome : null };
     case 'outcomeDismissed':
-      return { ...calls, ...NO_OUTCOME };
+      return { ...calls, outcome: null };
     case 'logged':
       return { ...calls, unlogged: NO_CALLS.unlogged };
     default: {

@@ -35,15 +35,16 @@ export const selectCallScreenShown: Selector<boolean> = (state) =>
 
 /** The call whose state changed last, for a screen reader. */
 export const selectAnnouncedCall: Selector<Call | null> = (state) => {
-  const { outcome, toneDue } = state.calling;
-  return selectRingingCall(state) ?? (toneDue ? outcome : (selectCurrentCall(state) ?? outcome));
+  const { outcome } = state.calling;
+  const justEnded = outcome?.state === 'failed' ? null : outcome;
+  return selectRingingCall(state) ?? justEnded ?? selectCurrentCall(state) ?? outcome;
 };
 
 export const selectSound: Selector<CallSound | null> = (state) => {
   if (selectRingingCall(state)) return selectOnCall(state) ? 'waiting' : 'ringtone';
   if (selectCurrentCall(state)?.ringback === 'local') return 'ringback';
-  const { outcome, toneDue } = state.calling;
-  if (!outcome || !toneDue) return null;
+  const { outcome } = state.calling;
+  if (!outcome) return null;
   if (outcome.state !== 'failed') return 'ended';
   return outcome.reason === 'busy' ? 'busy' : 'failure';
 };

@@ -39,8 +39,6 @@ export interface Calls {
   unlogged: FinishedCall[];
   /** How the user's last call ended, for as long as that is shown. */
   outcome: FinishedCall | null;
-  /** The outcome's tone is playing. */
-  toneDue: boolean;
   /** The user left the call screen for the rest of the app. */
   minimised: boolean;
 }
@@ -63,6 +61,5 @@ export type CallsEvent =
   | { type: 'arrived'; callId: string; peer: Peer; recordId: string; doNotDisturb: boolean }
   | { type: 'interrupted'; interrupted: boolean }
   | { type: 'minimised'; minimised: boolean }
-  | { type: 'toneOver' }
   | { type: 'outcomeDismissed' }
   | { type: 'logged' };

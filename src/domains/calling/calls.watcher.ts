@@ -15,6 +15,7 @@ import { selectLiveCall, selectLiveCalls } from './calling.selectors';
 import { happened } from './calling.slice';
 import type { Call, Calls } from './calling.types';
 
+const ENDING_SHOWN_MS = 900;
 const TRANSFER_ALERTS: Partial<Record<EndReason, keyof AlertCodes>> = {
   busy: 'transferBusy',
   unknown_number: 'transferUnknown',
@@ -87,6 +88,20 @@ export const watchCalls: AccountWatcher = ({ ports, dispatch, getState, keep, on
   onChange(selectDoNotDisturb, (isOn) => {
     if (isOn) for (const { id } of selectLiveCalls(getState())) turnAway(id, 'do_not_disturb');
   });
+};
+
+/** An ordinary ending shows for a moment. A failure stays, with its reason and its redial. */
+export const watchOutcome: AccountWatcher = ({ dispatch, keep, onChange }) => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  onChange(
+    (state) => state.calling.outcome,
+    (outcome) => {
+      clearTimeout(timer);
+      if (!outcome || outcome.state === 'failed') return;
+      timer = setTimeout(() => dispatch(happened({ type: 'outcomeDismissed' })), ENDING_SHOWN_MS);
+    },
+  );
+  keep(() => clearTimeout(timer));
 };
 
 const isToBeHeld = (call: Call | undefined): boolean => !!call?.hold && call.answeredAt !== null;
