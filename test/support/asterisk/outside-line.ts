@@ -81,6 +81,7 @@ export async function startOutsideLine(asterisk, options) {
       await reaches('talking');
     },
     hangUp: () => send('hangup'),
+    transfer: (target: string) => send('transfer', `sip:${target}@127.0.0.1:${asterisk.sipPort}`),
     press: (keys: string) => send('sndcode', keys),
     keys: () =>
       events(/^CALL_DTMF_START$/)
