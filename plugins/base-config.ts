@@ -7,7 +7,7 @@ import { APP_SCHEME } from '../contracts/setup-code';
 import { version } from '../package.json';
 import { blockedPermissions, permissions } from './android-permissions';
 import { PURPOSE_STRINGS } from './purpose-strings';
-import { withoutApplePush } from './without-apple-push';
+import { withoutUnusedServices } from './without-unused-services';
 
 const { light, dark } = THEMES;
 
@@ -16,7 +16,7 @@ export function baseConfig(root: string, appId = 'app.longcord.phone'): ExpoConf
   const icon = (name: string): string => posix.join(root, `assets/icons/${name}.png`);
   const brand = light.colors.fill.brand;
 
-  return withoutApplePush({
+  return withoutUnusedServices({
     name: 'Longcord',
     slug: 'longcord',
     version,
