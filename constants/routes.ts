@@ -5,7 +5,8 @@ export type TabRoutes = {
   Keypad: { number?: string } | undefined;
   Calls: undefined;
   Contacts: undefined;
-  Chat: undefined;
+  /** `peerId` is the conversation beside the list, when wide. */
+  Chat: { peerId?: string } | undefined;
   Conferences: undefined;
 };
 

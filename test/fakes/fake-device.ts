@@ -54,6 +54,8 @@ export function createFakeDevice() {
     region: 'US' as string | null,
     hasDialler: true,
     dialled: [] as string[],
+    overLockScreen: false,
+    showOverLockScreen: (shown: boolean) => void (device.overLockScreen = shown),
     newId: (): string => randomUUID(),
     newSecret: () => randomBytes(32).toString('hex'),
     async openDialler(number: string) {
