@@ -202,9 +202,10 @@ service cloud.firestore {
         return isAmong(conversationId.split('_'));
       }
 
-      function isPair() {
+      function namesThePair() {
         let members = conversationId.split('_');
-        return members.size() == 2 && members[0] < members[1] && members.join('_') == conversationId;
+        return members.size() == 2 && members[0] < members[1] && members.join('_') == conversationId
+          && next().memberIds == members;
       }
 
       // The other member's row in the writer's own company.
@@ -218,7 +219,8 @@ service cloud.firestore {
 
       match /messages/{id} {
         function isMessage(data) {
-          return hasExactly(data, ['id', 'conversationId', 'senderId', 'body', 'createdAt', 'status', 'sentAt'])
+          return hasExactly(data, ['id', 'conversationId', 'senderId', 'body', 'createdAt', 'status',
+              'memberIds', 'sentAt'])
             && isId(id) && data.id == id
             && data.conversationId == conversationId
             && data.senderId == request.auth.uid
@@ -229,13 +231,13 @@ service cloud.firestore {
         }
 
         allow read: if isMember();
-        allow create: if isMember() && isPair() && isMessage(next()) && get(peerRow()).data.active;
+        allow create: if isMember() && namesThePair() && isMessage(next()) && get(peerRow()).data.active;
       }
 
       match /receipts/{uid} {
         function isReceipt(data) {
-          return data.keys().hasOnly(['deliveredUpTo', 'readUpTo', 'syncedAt'])
-            && data.get('syncedAt', request.time) == request.time
+          return hasExactly(data, ['deliveredUpTo', 'readUpTo', 'memberIds', 'syncedAt'])
+            && data.syncedAt == request.time
             && data.deliveredUpTo is int && data.deliveredUpTo >= stored().get('deliveredUpTo', 0)
             && data.readUpTo is int && data.readUpTo >= stored().get('readUpTo', 0)
             && data.readUpTo <= data.deliveredUpTo
@@ -243,9 +245,19 @@ service cloud.firestore {
         }
 
         allow read: if isMember();
-        allow create, update: if request.auth.uid == uid && isMember() && isPair() && isReceipt(next())
+        allow create, update: if request.auth.uid == uid && isMember() && namesThePair() && isReceipt(next())
           && exists(peerRow());
       }
+    }
+
+    // A phone follows all of its conversations with one query for each of these.
+
+    match /{anywhere=**}/messages/{id} {
+      allow list: if isAmong(resource.data.memberIds);
+    }
+
+    match /{anywhere=**}/receipts/{uid} {
+      allow list: if isAmong(resource.data.memberIds);
     }
   }
 }
