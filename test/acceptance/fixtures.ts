@@ -1,0 +1,19 @@
+import { logins } from '@/dev/logins.json';
+import { startPbx } from '@/dev/pbx/start-pbx';
+
+import { test as withApp } from '../support/app/fixtures';
+import { OUTSIDE_TONES } from '../support/tones';
+
+export { expect } from '@playwright/test';
+export { expectConversation, expectHearing } from '../support/hearing';
+
+export const test = withApp.extend({
+  /** The stand-in PBX. Its pretend outside line plays `tone`. */
+  pbx: async ({}, use) => {
+    const [tone] = OUTSIDE_TONES;
+    const pbx = await startPbx({ logins, outsideTune: [tone] });
+    await use({ ...pbx, tone });
+    pbx.stop();
+  },
+  phoneSystem: ({ pbx }, use) => use(pbx),
+});
