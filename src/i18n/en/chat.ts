@@ -17,6 +17,7 @@ export const chat = {
   nothingChosenHint: 'It opens here.',
   unknownColleague: 'Colleague',
   draft: (text: string): string => `Draft: ${text}`,
+  markRead: 'Mark as read',
   viewColleague: 'View colleague',
 
   messages: 'Messages',
@@ -24,8 +25,9 @@ export const chat = {
   noMessagesHint: (name: string): string => `Write the first one to ${name}.`,
   firstUnread: 'New messages',
   toNewest: 'Go to the newest message',
+  older: 'Older messages',
   olderOffline: 'Older messages load when you are online.',
-  olderFailed: 'Older messages could not be loaded.',
+  olderFailed: 'Older messages did not load. Try again',
   marks: { pending: 'Pending', sent: 'Sent', delivered: 'Delivered', read: 'Read', failed: 'Failed' },
   retryHint: 'Not sent. Tap to retry',
   options: (sender: string, time: string): string => `Options for the message from ${sender} at ${time}`,

@@ -25,7 +25,7 @@ export const contacts = {
   noMatchHint: 'Check the spelling, or try part of a name or number.',
   notLoaded: 'This list could not be loaded',
   notLoadedHint: 'Longcord keeps trying. If this lasts, tell your administrator.',
-  notSyncedHint: 'Anything that is on the server shows here once Longcord has reached it.',
+  notLoadedOfflineHint: 'It loads by itself when you are online.',
   noColleagues: 'No colleagues yet',
   noColleaguesHint: 'They appear here when your administrator adds their extensions.',
   noClients: 'Add your first client',

@@ -19,6 +19,7 @@ export const chat: typeof english = {
   nothingChosenHint: 'Se abre aquí.',
   unknownColleague: 'Colega',
   draft: (text) => `Borrador: ${text}`,
+  markRead: 'Marcar como leído',
   viewColleague: 'Ver colega',
 
   messages: 'Mensajes',
@@ -26,8 +27,9 @@ export const chat: typeof english = {
   noMessagesHint: (name) => `Escribe el primero a ${name}.`,
   firstUnread: 'Mensajes nuevos',
   toNewest: 'Ir al mensaje más reciente',
+  older: 'Mensajes anteriores',
   olderOffline: 'Los mensajes anteriores se cargan cuando tengas conexión.',
-  olderFailed: 'No se pudieron cargar los mensajes anteriores.',
+  olderFailed: 'No se cargaron los mensajes anteriores. Reintentar',
   marks: { pending: 'Pendiente', sent: 'Enviado', delivered: 'Entregado', read: 'Leído', failed: 'Fallido' },
   retryHint: 'No se envió. Toca para reintentar',
   options: (sender, time) => `Opciones del mensaje escrito por ${sender}, ${time}`,

@@ -27,7 +27,7 @@ export const contacts: typeof english = {
   noMatchHint: 'Revisa cómo está escrito o prueba con parte de un nombre o número.',
   notLoaded: 'No se pudo cargar esta lista',
   notLoadedHint: 'Longcord sigue intentándolo. Si continúa, avisa a tu administrador.',
-  notSyncedHint: 'Lo que haya en el servidor aparecerá aquí en cuanto Longcord se conecte.',
+  notLoadedOfflineHint: 'Se cargará sola cuando tengas conexión.',
   noColleagues: 'Aún no hay colegas',
   noColleaguesHint: 'Aparecerán aquí cuando tu administrador añada sus extensiones.',
   noClients: 'Añade tu primer cliente',

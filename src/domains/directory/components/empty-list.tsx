@@ -18,17 +18,16 @@ export function EmptyList({ collection, ...empty }: EmptyListProps): ReactNode {
   const sync = useAppSelector((state) => selectSyncState(state, collection));
 
   if (sync === 'loading') return <Loading />;
-  if (sync === 'failed' && online) {
-    return <EmptyState icon="cloud-offline-outline" title={words.notLoaded} hint={words.notLoadedHint} />;
-  }
-  return <EmptyState {...empty} hint={sync === 'synced' ? empty.hint : words.notSyncedHint} />;
+  if (sync !== 'failed') return <EmptyState {...empty} />;
+  const hint = online ? words.notLoadedHint : words.notLoadedOfflineHint;
+  return <EmptyState {...empty} icon="cloud-offline-outline" title={words.notLoaded} hint={hint} />;
 }
 
 export function NoColleagues(): ReactNode {
   const words = useText().contacts;
   return (
     <EmptyList
-      collection="colleagues"
+      collection="directory"
       icon="people-outline"
       title={words.noColleagues}
       hint={words.noColleaguesHint}

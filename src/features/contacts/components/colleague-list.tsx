@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useDialogs } from '@/components/ui/dialog/dialog-host';
 import { IconButton } from '@/components/ui/icon-button/icon-button';
 import { SwipeRow } from '@/components/ui/swipe-row/swipe-row';
 import type { Colleague } from '@/contracts/directory';
@@ -11,6 +10,7 @@ import { NoColleagues } from '@/src/domains/directory/components/empty-list';
 import { PeopleList } from '@/src/domains/directory/components/people-list';
 import { useMatches } from '@/src/domains/directory/components/use-matches.hook';
 import { colleagueSearch, selectSortedColleagues } from '@/src/domains/directory/directory.selectors';
+import { useMenu } from '@/src/domains/shared/components/use-menu.hook';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
@@ -19,7 +19,7 @@ import type { ContactListProps } from './contact-list.types';
 export function ColleagueList({ query, openId, onOpen }: ContactListProps): ReactNode {
   const { common, contacts: words } = useText();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
+  const offer = useMenu();
   const { call, canCall } = usePlaceCall();
   const everyone = useAppSelector(selectSortedColleagues);
   const matches = useMatches(colleagueSearch, everyone, query);
@@ -29,13 +29,11 @@ export function ColleagueList({ query, openId, onOpen }: ContactListProps): Reac
     const { id, name, extension } = colleague;
     const ring = (): void => void call(extension, { peerName: name });
     const chat = (): void => navigation.navigate('Conversation', { peerId: id });
-    const showMenu = async (): Promise<void> => {
-      const choices = [
-        ...(canCall ? [{ label: common.call, icon: 'call', accent: 'green', value: ring } as const] : []),
-        { label: words.chat, icon: 'chatbubble', value: chat } as const,
-      ];
-      (await dialogs.choose({ title: name, choices }))?.();
-    };
+    const showMenu = (): Promise<void> =>
+      offer({ title: name }, [
+        canCall && { label: common.call, icon: 'call', accent: 'green', run: ring },
+        { label: words.chat, icon: 'chatbubble', run: chat },
+      ]);
     return (
       <SwipeRow action={{ icon: 'chatbubble', label: words.chat, fill: 'brand', run: chat }}>
         <ColleagueRow

@@ -8,6 +8,7 @@ import { usePlaceCall } from '@/src/domains/calling/components/use-place-call.ho
 import { deleteClient } from '@/src/domains/clients/clients.service';
 import { selectRegion } from '@/src/domains/directory/directory.selectors';
 import { useFailureWords } from '@/src/domains/shared/components/use-failure-words.hook';
+import { useMenu } from '@/src/domains/shared/components/use-menu.hook';
 import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
@@ -26,6 +27,7 @@ export function useClientActions(): ClientActions {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const dialogs = useDialogs();
+  const offer = useMenu();
   const toast = useToast();
   const explain = useFailureWords(words.failures);
   const { call: dial, canCall } = usePlaceCall();
@@ -56,17 +58,18 @@ export function useClientActions(): ClientActions {
     }
   };
 
-  const showMenu: ClientActions['showMenu'] = async (client) => {
-    const action = await dialogs.choose<(client: Client) => unknown>({
-      title: client.name,
-      choices: [
-        ...(canCall ? [{ label: common.call, icon: 'call', accent: 'green', value: call } as const] : []),
-        { label: words.edit, icon: 'create-outline', value: edit },
-        { label: common.delete, icon: 'trash-outline', look: 'outline', accent: 'red', value: remove },
-      ],
-    });
-    await action?.(client);
-  };
+  const showMenu: ClientActions['showMenu'] = (client) =>
+    offer({ title: client.name }, [
+      canCall && { label: common.call, icon: 'call', accent: 'green', run: () => call(client) },
+      { label: words.edit, icon: 'create-outline', run: () => edit(client) },
+      {
+        label: common.delete,
+        icon: 'trash-outline',
+        look: 'outline',
+        accent: 'red',
+        run: () => remove(client),
+      },
+    ]);
 
   return { canCall, call, edit, remove, showMenu };
 }
