@@ -8,6 +8,17 @@ export function conversationIdOf(oneId: string, otherId: string): string {
   return [oneId, otherId].sort().join('_');
 }
 
+export function peerIdOf(conversationId: string, ownId: string): string {
+  return conversationId.startsWith(`${ownId}_`)
+    ? conversationId.slice(ownId.length + 1)
+    : conversationId.slice(0, -ownId.length - 1);
+}
+
+/** Names a member's receipt on a phone. The user's own goes by the id of its conversation. */
+export function receiptIdOf(conversationId: string, memberId: string, ownId: string): string {
+  return memberId === ownId ? conversationId : `${conversationId}/${memberId}`;
+}
+
 export const unsentMessageSchema = z.object({
   id: idField,
   conversationId: idField,
@@ -15,8 +26,9 @@ export const unsentMessageSchema = z.object({
   body: textField(LIMITS.messageLength),
   createdAt: timeField,
 });
+export type UnsentMessage = z.infer<typeof unsentMessageSchema>;
 
-/** Stored with `status: 'pending'` and a server timestamp as `sentAt`. It never changes: its mark is derived. */
+/** `sentAt` is the server's time. A stored message never changes: its mark is derived. */
 export const messageSchema = z.extend(unsentMessageSchema, { sentAt: timeField });
 export type Message = z.infer<typeof messageSchema>;
 export type MessageMark = 'pending' | 'sent' | 'delivered' | 'read' | 'failed';

@@ -11,6 +11,8 @@ export const settingsSchema = z.object({
   noticesSeenAt: timeField,
   /** `startedAt` of the newest missed call that was looked at. */
   missedCallsSeenAt: timeField,
+  /** `createdAt` of the newest missed-call notice that was taken into the history. */
+  callNoticesLoggedAt: timeField,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -20,4 +22,5 @@ export const DEFAULT_SETTINGS: Settings = {
   notifyConferences: true,
   noticesSeenAt: 0,
   missedCallsSeenAt: 0,
+  callNoticesLoggedAt: 0,
 };

@@ -5,6 +5,7 @@ import { CLIENT_FIELDS, clientSchema } from './clients';
 import { conferencePlanSchema } from './conferences';
 import { idField } from './fields';
 import { receiptSchema, unsentMessageSchema } from './messages';
+import type { Collection } from './mirrored';
 import { chosenPresenceField } from './presence';
 import { settingsSchema } from './settings';
 
@@ -22,3 +23,27 @@ export const writeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('cancelConference'), id: idField }),
 ]);
 export type Write = z.infer<typeof writeSchema>;
+export type WriteOf<Kind extends Write['kind']> = Extract<Write, { kind: Kind }>;
+
+/** The record that a write changes. */
+export function targetOf(write: Write): { collection: Collection; id: string } {
+  switch (write.kind) {
+    case 'message':
+      return { collection: 'messages', id: write.message.id };
+    case 'receipt':
+      return { collection: 'receipts', id: write.conversationId };
+    case 'client':
+      return { collection: 'clients', id: write.client.id };
+    case 'call':
+      return { collection: 'calls', id: write.call.id };
+    case 'delete':
+      return { collection: write.collection, id: write.id };
+    case 'settings':
+    case 'presence':
+      return { collection: write.kind, id: write.kind };
+    case 'conference':
+      return { collection: 'conferences', id: write.plan.id };
+    case 'cancelConference':
+      return { collection: 'conferences', id: write.id };
+  }
+}
