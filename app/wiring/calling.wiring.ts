@@ -2,7 +2,7 @@ import { watchCallAudio } from '@/src/domains/calling/audio.watcher';
 import { watchFinishedCalls, watchUnfinishedCalls } from '@/src/domains/calling/call-log.watcher';
 import { watchCallNotices, watchNoticeAnswers } from '@/src/domains/calling/call-notices.watcher';
 import { callingSlice } from '@/src/domains/calling/calling.slice';
-import { watchCalls, watchHoldAndMute } from '@/src/domains/calling/calls.watcher';
+import { watchCalls, watchHoldAndMute, watchOutcome } from '@/src/domains/calling/calls.watcher';
 import { lineSlice } from '@/src/domains/calling/line.slice';
 import { watchLine } from '@/src/domains/calling/line.watcher';
 import { watchMissedNotices, watchReportedCalls } from '@/src/domains/history/history.watcher';
@@ -14,6 +14,7 @@ export const callingWiring: Wiring = {
   accountWatchers: [
     watchCalls,
     watchHoldAndMute,
+    watchOutcome,
     watchFinishedCalls,
     watchUnfinishedCalls,
     watchNoticeAnswers,

@@ -60,8 +60,9 @@ export const watchLine: AccountWatcher = (scope) => {
     if (!plan.ready) return;
     const login = await dispatch(readSipLogin());
     if (signal.aborted || plan !== selectLinePlan(getState())) return;
-    if (login) register(plan, login);
-    else dispatch(lineChanged({ status: 'refused' }));
+    if (login) return register(plan, login);
+    await engine.unregister();
+    dispatch(lineChanged({ status: 'refused' }));
   });
 
   onAction(networkChanged, () => engine.checkConnection());

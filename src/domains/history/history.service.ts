@@ -1,4 +1,5 @@
 import { tellsMore, type CallRecord } from '@/contracts/calls';
+import { reasonOf } from '@/contracts/failures';
 import type { Write } from '@/contracts/writes';
 
 import { selectCalls, selectChosenPresence, selectSettings } from '../mirror/mirror.selectors';
@@ -23,8 +24,10 @@ export const writeHistory =
     try {
       await dispatch(enqueue(write));
       return true;
-    } catch {
-      dispatch(alertRaised('historyNotStored'));
+    } catch (error) {
+      const reason = reasonOf(error);
+      if (reason !== 'signed_out')
+        dispatch(alertRaised(reason === 'storage_full' ? 'historyNotStored' : 'unexpected'));
       return false;
     }
   };

@@ -17,6 +17,7 @@ import { usePlaceCall } from '@/src/domains/calling/components/use-place-call.ho
 import type { Person } from '@/src/domains/directory/directory.selectors';
 import { usePeer } from '@/src/domains/history/components/use-peer.hook';
 import { canCallBack, formatDuration, gradeOf } from '@/src/domains/history/history.rules';
+import { UnsentNotice } from '@/src/domains/outbox/components/unsent-notice';
 import { useDates, useText } from '@/src/i18n/use-text.hook';
 
 import { useDeleteCall } from '../hooks/use-delete-call.hook';
@@ -78,6 +79,7 @@ export function CallDetail({ call, onBack }: { call: CallRecord; onBack?(): void
       onBack={onBack}
       actions={<IconButton icon="trash-outline" tone="red" label={common.delete} onPress={remove} />}
     >
+      <UnsentNotice recordId={call.id} />
       <View style={styles.party}>
         <Avatar {...avatar} size={80} />
         <AppText variant="title" centered selectable>

@@ -1,7 +1,6 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ButtonPair } from '@/components/ui/button-pair/button-pair';
 import { IconButton } from '@/components/ui/icon-button/icon-button';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { selectLiveCalls, selectOutcome } from '@/src/domains/calling/calling.selectors';
@@ -9,7 +8,6 @@ import { hangUp, takeCall } from '@/src/domains/calling/calling.service';
 import { happened } from '@/src/domains/calling/calling.slice';
 import type { Call } from '@/src/domains/calling/calling.types';
 import { useHardwareKeys } from '@/src/domains/calling/components/use-hardware-keys.hook';
-import { completeTransfer, takeBack } from '@/src/domains/calling/transfer.service';
 import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
@@ -22,6 +20,7 @@ import { CallParty } from '../components/call-party';
 import { CallTrouble } from '../components/call-trouble';
 import { OtherCall } from '../components/other-call';
 import { QualityBadge } from '../components/quality-badge';
+import { TransferChoice } from '../components/transfer-choice';
 import { useBackButton } from '../hooks/use-back-button.hook';
 import { CallPickerScreen } from './call-picker.screen';
 
@@ -82,16 +81,7 @@ export function InCallScreen({ call }: { call: Call }): ReactNode {
         crowded={showsKeys || others.length > 0 || call.reconnecting || call.silent || !!failed}
       />
       <CallTrouble call={call} failed={failed} />
-      {call.consultFor !== null && !showsKeys && (
-        <ButtonPair
-          secondary={{ label: words.takeBack, onPress: () => dispatch(takeBack(call.id)) }}
-          primary={{
-            label: words.completeTransfer,
-            disabled: isBusy,
-            onPress: () => dispatch(completeTransfer(call.id)),
-          }}
-        />
-      )}
+      {!showsKeys && <TransferChoice callId={call.id} />}
       {showsKeys ? (
         <CallKeys callId={call.id} />
       ) : (
