@@ -108,7 +108,7 @@ export function createFakeRecords() {
           (time) => collection === 'presence' && link === 'up' && listener({ type: 'serverTime', time }),
         ),
       ];
-      void Promise.resolve().then(report);
+      void Promise.resolve().then(() => link === 'silent' || report());
       return () => {
         open = false;
         stops.forEach((stop) => stop());

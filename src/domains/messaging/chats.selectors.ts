@@ -1,26 +1,14 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { mergeReceipt } from '@/contracts/merges';
-import { peerIdOf, receiptIdOf, type Conversation, type Message, type Receipt } from '@/contracts/messages';
+import { peerIdOf, receiptIdOf, type Conversation, type Message } from '@/contracts/messages';
 
 import type { Part } from '../mirror/mirror.rules';
 import { selectConversations, selectPartsOf, selectReceipts } from '../mirror/mirror.selectors';
 import { selectUnsentIn } from '../outbox/outbox.selectors';
 import type { RootState, Selector } from '../shared/store.types';
 import { selectForeground } from '../shared/surroundings.slice';
-import { NO_RECEIPT, storedMessagesOf } from './messaging.rules';
-
-/** What the server holds of one conversation, as far as this phone knows it. */
-export interface Chat {
-  id: string;
-  peerId: string;
-  messages: Message[];
-  /** The peer's messages. */
-  incoming: Message[];
-  ownReceipt: Receipt;
-  peerReceipt: Receipt;
-  unread: number;
-}
+import { NO_RECEIPT, storedMessagesOf, type Chat } from './messaging.rules';
 
 /** Empty while signed out: a screen that is being taken down may still ask. */
 export const selectOwnId: Selector<string> = (state) => state.account.session?.account.id ?? '';
@@ -57,7 +45,9 @@ export const selectChats: Selector<Record<string, Chat>> = createSelector(
 
       // The phone's own count needs no trigger to have run. The server's serves where messages are missing.
       const counted = countAfter(incoming, ownReceipt.readUpTo);
-      const knowsAll = (parts[id]?.from ?? from) <= ownReceipt.readUpTo || counted < incoming.length;
+      const knowsAll =
+        (parts[id]?.from ?? from) <= ownReceipt.readUpTo ||
+        messages.some(({ sentAt }) => sentAt <= ownReceipt.readUpTo);
       const unread = knowsAll ? counted : Math.max(counted, conversations[id]?.unreadCounts[ownId] ?? 0);
       return { id, peerId, messages, incoming, ownReceipt, peerReceipt, unread };
     };

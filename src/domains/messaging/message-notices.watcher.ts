@@ -8,7 +8,8 @@ import {
 import type { Copy } from '../mirror/mirror.slice';
 import type { Selector } from '../shared/store.types';
 import type { AccountWatcher } from '../shared/watcher.types';
-import { selectChats, selectPeerOnScreen, type Chat } from './chats.selectors';
+import { selectChats, selectPeerOnScreen } from './chats.selectors';
+import type { Chat } from './messaging.rules';
 
 /** Until these are heard, a message may have been read elsewhere, or the user may have asked for quiet. */
 const selectCanJudge: Selector<boolean> = (state) =>

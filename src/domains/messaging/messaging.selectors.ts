@@ -8,8 +8,8 @@ import { selectOlder, selectPartsOf, selectSyncState, type OlderState } from '..
 import { inOrder } from '../outbox/outbox.rules';
 import { selectUnsentIn } from '../outbox/outbox.selectors';
 import type { RootState, Selector } from '../shared/store.types';
-import { selectChats, selectOwnId, type Chat } from './chats.selectors';
-import { markOf, NO_RECEIPT } from './messaging.rules';
+import { selectChats, selectOwnId } from './chats.selectors';
+import { markOf, NO_RECEIPT, type Chat } from './messaging.rules';
 
 export interface ChatMessage {
   id: string;

@@ -6,6 +6,8 @@ import { loadOlderPage } from '../mirror/mirror.service';
 import { enqueue } from '../outbox/outbox.service';
 import type { Thunk } from '../shared/store.types';
 import { selectOwnId } from './chats.selectors';
+import { dueReceiptOf } from './messaging.rules';
+import { selectChatWith } from './messaging.selectors';
 import { messageLeft, messageQueued, messageReturned } from './messaging.slice';
 
 /**
@@ -37,3 +39,11 @@ export const loadOlder =
   (peerId: string): Thunk<Promise<void>> =>
   (dispatch, getState) =>
     dispatch(loadOlderPage('messages', conversationIdOf(selectOwnId(getState()), peerId)));
+
+export const markRead =
+  (peerId: string): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const chat = selectChatWith(getState(), peerId);
+    const receipt = chat && dueReceiptOf(chat, true);
+    if (receipt) await dispatch(enqueue(receipt));
+  };

@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { mergeReceipt } from '@/contracts/merges';
 import type { Receipt } from '@/contracts/messages';
 import type { WriteOf } from '@/contracts/writes';
 
@@ -11,7 +10,7 @@ import { itemsDropped } from '../outbox/outbox.slice';
 import type { Selector } from '../shared/store.types';
 import type { AccountWatcher } from '../shared/watcher.types';
 import { selectChats, selectChatsKnown, selectPeerOnScreen } from './chats.selectors';
-import { goesPast } from './messaging.rules';
+import { dueReceiptOf, goesPast } from './messaging.rules';
 import { selectChatWith } from './messaging.selectors';
 import { loadOlder } from './messaging.service';
 import { firstUnreadFound } from './messaging.slice';
@@ -37,14 +36,9 @@ export const watchStoredMessages: AccountWatcher = ({ dispatch, onChange }) => {
 const selectDueReceipts: Selector<WriteOf<'receipt'>[]> = createSelector(
   [selectChats, selectChatsKnown, selectPeerOnScreen],
   (chats, known, peerOnScreen) =>
-    Object.values(known ? chats : {}).flatMap(({ id, peerId, incoming, ownReceipt }) => {
-      const deliveredUpTo = incoming.at(-1)?.sentAt ?? 0;
-      const receipt = mergeReceipt(ownReceipt, {
-        deliveredUpTo,
-        readUpTo: peerId === peerOnScreen ? deliveredUpTo : 0,
-      });
-      return goesPast(receipt, ownReceipt) ? [{ kind: 'receipt' as const, conversationId: id, receipt }] : [];
-    }),
+    Object.values(known ? chats : {}).flatMap(
+      (chat) => dueReceiptOf(chat, chat.peerId === peerOnScreen) ?? [],
+    ),
 );
 
 export const watchReceipts: AccountWatcher = ({ dispatch, onChange }) => {
@@ -75,9 +69,7 @@ export const watchOpenThread: AccountWatcher = ({ dispatch, getState, onChange }
     (state) => (selectSyncState(state, 'messages') === 'synced' ? state.messaging.open?.peerId : undefined),
     (peerId) => {
       if (!peerId) return;
-      const chat = selectChatWith(getState(), peerId);
-      // Reading is reported by the peer's last message, so that one has to be here.
-      if (!chat || chat.messages.length < SCREENFUL || chat.incoming.length < chat.unread)
+      if ((selectChatWith(getState(), peerId)?.messages.length ?? 0) < SCREENFUL)
         void dispatch(loadOlder(peerId));
     },
   );

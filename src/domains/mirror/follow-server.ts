@@ -76,7 +76,8 @@ export function createServerFollower(scope: AccountScope): ServerFollower {
       setLink(collection, 'current');
     } else {
       intake.hear(event.changes);
-      setLink(collection, event.current ? 'current' : 'waiting');
+      if (event.current) setLink(collection, 'current');
+      else setLink(collection, copyOf(collection).cursor === null ? 'failed' : 'waiting');
     }
     moveCursors();
   }

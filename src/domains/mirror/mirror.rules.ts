@@ -77,10 +77,18 @@ export function recordsIn<Value>(parts: Parts<Value>): Record<string, Value> {
   return Object.assign({}, ...Object.values(parts).map((part) => part.records));
 }
 
-/** Later changes win over earlier ones, but a delete wins over all. */
+/** For each record, the last word counts. */
 export function joinChanges(collection: Collection, list: Changes[]): Changes {
-  const records = new Map(list.flatMap((changes) => changes.records).map((record) => [record.id, record]));
-  return { collection, records: [...records.values()], deletedIds: list.flatMap((one) => one.deletedIds) };
+  const last = new Map<string, AnyRecord | null>();
+  for (const { records, deletedIds } of list) {
+    for (const record of records) last.set(record.id, record);
+    for (const id of deletedIds) last.set(id, null);
+  }
+  return {
+    collection,
+    records: [...last.values()].filter((record) => record !== null),
+    deletedIds: [...last.keys()].filter((id) => !last.get(id)),
+  };
 }
 
 /** The `from` of a page of history that came newest first, when `asked` records were asked for. */
