@@ -143,6 +143,8 @@ export const calls = {
     noneMissed: 'No missed calls',
     noneMissedHint: 'When you miss one, it appears here with the reason.',
     newVoicemail: (count: number): string => (count === 1 ? '1 new voicemail' : `${count} new voicemails`),
+    olderFailed: 'Older calls did not load. Try again',
+    unsent: 'Not synced',
     listen: 'Listen',
     deleted: 'Call deleted',
     undo: 'Undo',

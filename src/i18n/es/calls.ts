@@ -138,6 +138,8 @@ export const calls: typeof english = {
     noneMissed: 'No hay llamadas perdidas',
     noneMissedHint: 'Cuando pierdas una, aparecerá aquí con el motivo.',
     newVoicemail: (count) => (count === 1 ? '1 mensaje de voz nuevo' : `${count} mensajes de voz nuevos`),
+    olderFailed: 'No se cargaron las anteriores. Reintentar',
+    unsent: 'Sin sincronizar',
     listen: 'Escuchar',
     deleted: 'Llamada eliminada',
     undo: 'Deshacer',

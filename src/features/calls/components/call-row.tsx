@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import { Avatar } from '@/components/ui/avatar/avatar';
+import { Badge } from '@/components/ui/badge/badge';
 import { Icon } from '@/components/ui/icon/icon';
 import { IconButton } from '@/components/ui/icon-button/icon-button';
 import { ListRow } from '@/components/ui/list-row/list-row';
@@ -8,6 +9,8 @@ import { SwipeRow } from '@/components/ui/swipe-row/swipe-row';
 import type { CallRecord } from '@/contracts/calls';
 import { usePeer } from '@/src/domains/history/components/use-peer.hook';
 import { canCallBack, formatDuration } from '@/src/domains/history/history.rules';
+import { selectUnsentFor } from '@/src/domains/outbox/outbox.selectors';
+import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useDates, useText } from '@/src/i18n/use-text.hook';
 
 import { kindOf } from './call-kind';
@@ -31,6 +34,7 @@ export const CallRow = memo(function CallRow({
   const dates = useDates();
   const { title, avatar, person } = usePeer(call);
   const { kind, icon, accent } = kindOf(call);
+  const isUnsent = useAppSelector((state) => selectUnsentFor(state, call.id)?.status === 'failed');
   const wentWell = call.answeredAt !== null && call.state !== 'failed';
   const result = wentWell || !call.reason ? formatDuration(call.durationSec) : calls.reasons[call.reason];
   const remove = (): void => onDelete(call);
@@ -44,6 +48,7 @@ export const CallRow = memo(function CallRow({
         detailMark={<Icon name={icon} size={14} tone={accent} />}
         detail={`${calls.history[kind]} · ${result}`}
         time={dates.brief(call.startedAt)}
+        status={isUnsent && <Badge icon="alert-circle" accent="red" label={calls.history.unsent} />}
         current={current}
         onPress={() =>
           canCallBack(call) ? onCallBack({ ...call, peerName: person?.name ?? call.peerName }) : onOpen(call)

@@ -19,12 +19,14 @@ import {
 } from '@/src/domains/history/history.selectors';
 import { markMissedCallsSeen } from '@/src/domains/history/history.service';
 import { selectCalls } from '@/src/domains/mirror/mirror.selectors';
+import { loadOlderCalls } from '@/src/domains/mirror/mirror.service';
 import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { selectForeground } from '@/src/domains/shared/surroundings.slice';
 import { useText } from '@/src/i18n/use-text.hook';
 
 import { CallDetail } from '../components/call-detail';
 import { CallRow } from '../components/call-row';
+import { OlderCalls } from '../components/older-calls';
 import { useDeleteCall } from '../hooks/use-delete-call.hook';
 
 /** By default the list holds its place, which would hide a new call above the top row. */
@@ -46,6 +48,7 @@ function useMarkSeen(): void {
 export function CallsScreen(): ReactNode {
   const { calls, common } = useText();
   const words = calls.history;
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isWide = useWidth() !== 'phone';
   const [filter, setFilter] = useState<'all' | 'missed'>('all');
@@ -91,7 +94,7 @@ export function CallsScreen(): ReactNode {
               action={canCall ? { label: words.listen, onPress: listen } : undefined}
             />
           )}
-          <FilterPills
+          <FilterPills<typeof filter>
             label={words.filter}
             value={filter}
             onChange={setFilter}
@@ -118,6 +121,8 @@ export function CallsScreen(): ReactNode {
           data={records}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={SHOW_NEW_ROWS}
+          onEndReached={() => dispatch(loadOlderCalls())}
+          ListFooterComponent={OlderCalls}
           renderItem={({ item }) => (
             <CallRow
               call={item}

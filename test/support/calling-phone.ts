@@ -1,0 +1,76 @@
+import { selectLineStatus } from '@/src/domains/calling/calling.selectors';
+import { selectHistory } from '@/src/domains/history/history.selectors';
+import { selectLatestAlert } from '@/src/domains/shared/alerts.slice';
+
+import { createFakePorts } from '../fakes/fake-ports';
+import { sampleCompany } from './sample-session';
+import { startSignedIn } from './start-signed-in';
+
+const colleague = (id, name, extension) => ({
+  id,
+  name,
+  extension,
+  tenantId: sampleCompany.id,
+  active: true,
+});
+
+export const CLIENT_NUMBER = '+12025550123';
+
+export const pastCall = (changes = {}) => ({
+  id: 'past',
+  ownerId: 'me',
+  direction: 'in',
+  peerNumber: CLIENT_NUMBER,
+  peerName: null,
+  state: 'missed',
+  startedAt: 1000,
+  answeredAt: null,
+  endedAt: 2000,
+  durationSec: 0,
+  reason: 'not_answered',
+  quality: null,
+  ...changes,
+});
+
+export function portsWithPeople() {
+  const ports = createFakePorts();
+  ports.server.put('directory', [
+    colleague('ada', 'Ada Whitlock', '201'),
+    colleague('bruno', 'Bruno Salcedo', '202'),
+    colleague('ines', 'Inés Duarte', '112'),
+  ]);
+  ports.server.put('clients', [
+    {
+      id: 'nora',
+      ownerId: 'me',
+      name: 'Nora Quill',
+      company: null,
+      phones: [{ label: 'Mobile', number: CLIENT_NUMBER }],
+      email: null,
+      note: null,
+      createdAt: 1,
+      updatedAt: 1,
+    },
+  ]);
+  return ports;
+}
+
+/** Lets fake time pass, and everything that waits only on promises finish. */
+export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+
+/** A signed-in app with three colleagues and a client. It needs Jest's fake timers. */
+export async function startPhone({ ports = portsWithPeople(), company = {}, ...session } = {}) {
+  const app = await startSignedIn(ports, { ...session, company: { ...sampleCompany, ...company } });
+  await pass();
+  const select = (selector, ...others) => selector(app.store.getState(), ...others);
+  return {
+    ...app,
+    ...ports,
+    select,
+    dispatch: app.store.dispatch,
+    alert: () => select(selectLatestAlert)?.code,
+    line: () => select(selectLineStatus),
+    sound: () => ports.audio.played.at(-1),
+    history: () => pass().then(() => select(selectHistory)),
+  };
+}
