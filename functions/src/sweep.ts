@@ -1,7 +1,8 @@
+import { sweepConferences } from './conferences/sweep-conferences';
 import type { ServerContext } from './core/context';
 import { sweepPresence } from './presence/presence.service';
 
 /** The work of each minute. */
 export async function sweep(context: ServerContext): Promise<void> {
-  await sweepPresence(context);
+  await Promise.all([sweepPresence(context), sweepConferences(context)]);
 }

@@ -21,7 +21,7 @@ export type CompanyChanges = Partial<Omit<Company, 'id'>>;
 type NewCompany = CompanyChanges & Pick<Company, 'name' | 'region' | 'mainNumber'>;
 type NewPhoneSystem = PhoneSystemChanges & Pick<PhoneSystemRecord, 'domain' | 'socketUrl'>;
 
-const DEFAULTS: Omit<Company, 'id' | 'name' | 'region' | 'mainNumber'> = {
+export const COMPANY_DEFAULTS: Omit<Company, 'id' | 'name' | 'region' | 'mainNumber'> = {
   dialForm: 'e164',
   outsidePrefix: '',
   emergencyNumbers: [],
@@ -68,7 +68,7 @@ export async function addCompany(
   if (await readPhoneSystem(context, domain)) {
     throw new Failure('invalid_request', `A company already has the domain ${domain}.`);
   }
-  const company = checkedCompany({ ...DEFAULTS, ...fields, id: randomUUID() });
+  const company = checkedCompany({ ...COMPANY_DEFAULTS, ...fields, id: randomUUID() });
   const blank = { socketUrl: '', stunUrls: [], turnUrls: [], sealedTurnSecret: null, hookKeyHash: null };
   const phoneSystem = await changedPhoneSystem(context, { ...blank, domain, tenantId: company.id }, address);
 

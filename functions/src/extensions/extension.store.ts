@@ -7,7 +7,7 @@ import { paths } from '@/contracts/paths';
 
 import type { Tenant } from '../companies/company.store';
 import type { ServerContext } from '../core/context';
-import { readDocument, readQuery, synced } from '../core/documents';
+import { readDocument, readDocuments, readQuery, synced } from '../core/documents';
 
 /** An extension and the person who holds it now. Their account and directory row are copies of this. */
 export interface Extension {
@@ -36,15 +36,17 @@ export function readExtension(
   return readDocument(context, extensionPath(tenantId, extension), transaction);
 }
 
-export async function requireExtension(
+export async function requireExtensions(
   context: ServerContext,
   tenantId: string,
-  extension: string,
-  transaction?: Transaction,
-): Promise<Extension> {
-  const holder = await readExtension(context, tenantId, extension, transaction);
-  if (!holder) throw new Failure('not_found', `The company has no extension ${extension}.`);
-  return holder;
+  extensions: string[],
+): Promise<Extension[]> {
+  const holderPaths = extensions.map((extension) => extensionPath(tenantId, extension));
+  const holders = await readDocuments<Extension>(context, holderPaths);
+  const unknown = extensions.filter((_, index) => !holders[index]);
+  if (unknown.length > 0)
+    throw new Failure('not_found', `The company has no extension ${unknown.join(', ')}.`);
+  return holders.filter((holder) => holder !== null);
 }
 
 export function listExtensions({ db }: ServerContext, tenantId: string): Promise<Extension[]> {

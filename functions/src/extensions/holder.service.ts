@@ -2,8 +2,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '../core/context';
 import { listDevicesOf, unbindDevice } from '../devices/device.store';
-import { extensionPath, requireExtension, writeDirectoryRow, type Extension } from './extension.store';
-import { readSipSecret, sipSecretPath, withBlocked } from './sip-secret.store';
+import { extensionPath, readExtension, writeDirectoryRow, type Extension } from './extension.store';
+import { passwordStateOf, readSipSecret, sipSecretPath, withBlocked } from './sip-secret.store';
 
 /**
  * Reads what a holder's leaving needs, and returns the writes, since a transaction reads first.
@@ -27,17 +27,17 @@ export function removeExtension(
   context: ServerContext,
   tenantId: string,
   extension: string,
-): Promise<{ name: string; needsNewPassword: boolean }> {
+): Promise<{ needsNewPassword: boolean }> {
   return context.db.runTransaction(async (transaction) => {
     const path = sipSecretPath(tenantId, extension);
-    const holder = await requireExtension(context, tenantId, extension, transaction);
+    const holder = await readExtension(context, tenantId, extension, transaction);
     const before = await readSipSecret(context, path, transaction);
-    const depart = await prepareDeparture(context, transaction, tenantId, holder);
+    const depart = holder && (await prepareDeparture(context, transaction, tenantId, holder));
 
     const secret = withBlocked(before, before.disclosed);
-    depart();
+    depart?.();
     transaction.set(context.db.doc(path), secret);
     transaction.delete(context.db.doc(extensionPath(tenantId, extension)));
-    return { name: holder.name, needsNewPassword: !secret.current && secret.blocked.length > 0 };
+    return { needsNewPassword: passwordStateOf(secret) === 'blocked' };
   });
 }

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Company } from '@/contracts/company';
+import { LIMITS } from '@/contracts/limits';
+
 import type { Extension } from './extension.store';
 
 /** One person of a list. What it leaves out or empty stays as it was. */
@@ -18,6 +21,40 @@ export type HolderChange = 'rename' | 'reassign';
 export function mayBeAnotherPerson(before: Extension, { name, email }: ExtensionEntry): boolean {
   const emailChanged = !!email && !!before.email && email.toLowerCase() !== before.email.toLowerCase();
   return name !== before.name || emailChanged;
+}
+
+const personOf = ({ name, email }: ExtensionEntry): string => (email ? `${name} <${email}>` : name);
+const withoutZeros = ({ extension, name }: ExtensionEntry): string => `${Number(extension)} ${name}`;
+
+/** A sentence for each thing that the administrator must settle before these entries are written. */
+export function obstaclesTo(
+  entries: ExtensionEntry[],
+  { conferenceRooms }: Company,
+  holders: Extension[],
+  holderChange?: HolderChange,
+): string[] {
+  const held = new Map(holders.map((holder) => [holder.extension, holder]));
+  const twins = new Map(holders.map((holder) => [withoutZeros(holder), holder.extension]));
+  const added = entries.filter((entry) => !held.has(entry.extension));
+  if (held.size + added.length > LIMITS.colleagues) {
+    return [`A company can have at most ${LIMITS.colleagues} extensions.`];
+  }
+
+  const clashes = added.flatMap((entry) => {
+    const { extension, name } = entry;
+    const twin = twins.get(withoutZeros(entry));
+    if (twin)
+      return `${name} has extension ${twin}, not ${extension}. Did a spreadsheet drop a leading zero?`;
+    return conferenceRooms.includes(extension) ? `Extension ${extension} is a conference room.` : [];
+  });
+  const changes = entries.flatMap((entry) => {
+    const before = held.get(entry.extension);
+    return before && !holderChange && mayBeAnotherPerson(before, entry)
+      ? `Extension ${entry.extension} was ${personOf(before)} and is now ${personOf(entry)}.`
+      : [];
+  });
+  if (changes.length > 0) changes.push('Add --rename for the same person, or --reassign for a new one.');
+  return [...clashes, ...changes];
 }
 
 /** The line's number and login name stay with the extension. Nothing personal is inherited. */

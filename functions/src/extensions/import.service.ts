@@ -3,7 +3,6 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { Failure } from '@/contracts/failures';
-import { LIMITS } from '@/contracts/limits';
 
 import type { Tenant } from '../companies/company.store';
 import type { ServerContext } from '../core/context';
@@ -14,49 +13,31 @@ import { prepareDeparture } from './holder.service';
 import {
   mayBeAnotherPerson,
   newHolder,
+  obstaclesTo,
   withEntry,
   type ExtensionEntry,
   type HolderChange,
 } from './import.rules';
-import { sipSecretPath, withBlocked, withPassword, withSipSecrets } from './sip-secret.store';
+import {
+  passwordStateOf,
+  sipSecretPath,
+  withBlocked,
+  withPassword,
+  withSipSecrets,
+} from './sip-secret.store';
 
-export interface ImportOptions {
+interface ImportOptions {
   /** The administrator's word on an extension whose name or e-mail changed. */
-  holderChange?(extension: string): HolderChange | undefined;
+  holderChange?: HolderChange;
   onProgress?(done: number): void;
 }
 
-export interface ImportResult {
+interface ImportResult {
   extension: string;
   uid: string;
   outcome: 'added' | 'updated' | 'reassigned' | 'unchanged';
   /** Someone who lost their access knows the listed password, or the last one, so it was not kept. */
   needsNewPassword: boolean;
-}
-
-const personOf = ({ name, email }: ExtensionEntry): string => (email ? `${name} <${email}>` : name);
-
-async function refuseUnclearList(
-  context: ServerContext,
-  { company }: Tenant,
-  entries: ExtensionEntry[],
-  { holderChange }: ImportOptions,
-): Promise<void> {
-  const holders = new Map((await listExtensions(context, company.id)).map((one) => [one.extension, one]));
-  if (holders.size + entries.filter((entry) => !holders.has(entry.extension)).length > LIMITS.colleagues) {
-    throw new Failure('limit_reached', `A company can have at most ${LIMITS.colleagues} extensions.`);
-  }
-
-  const unclear = entries.flatMap((entry) => {
-    const before = holders.get(entry.extension);
-    return before && mayBeAnotherPerson(before, entry) && !holderChange?.(entry.extension)
-      ? `Extension ${entry.extension} was ${personOf(before)} and is now ${personOf(entry)}.`
-      : [];
-  });
-  if (unclear.length > 0) {
-    const advice = 'Nothing was written. Add --rename for the same person, or --reassign for a new one.';
-    throw new Failure('invalid_request', [...unclear, advice].join('\n'));
-  }
 }
 
 async function importChunk(
@@ -73,7 +54,7 @@ async function importChunk(
   const departures = await Promise.all(
     entries.map((entry, index) => {
       const before = holders[index];
-      return before && mayBeAnotherPerson(before, entry) && holderChange?.(entry.extension) === 'reassign'
+      return before && mayBeAnotherPerson(before, entry) && holderChange === 'reassign'
         ? prepareDeparture(context, transaction, tenantId, before)
         : null;
     }),
@@ -101,7 +82,7 @@ async function importChunk(
       extension: entry.extension,
       uid: holder.uid,
       outcome: stays ? change : depart ? 'reassigned' : 'added',
-      needsNewPassword: !offered || (!secret.current && secret.blocked.length > 0),
+      needsNewPassword: !offered || passwordStateOf(secret) === 'blocked',
     };
   });
 }
@@ -113,7 +94,15 @@ export async function importExtensions(
   entries: ExtensionEntry[],
   options: ImportOptions = {},
 ): Promise<ImportResult[]> {
-  await refuseUnclearList(context, tenant, entries, options);
+  const { company } = tenant;
+  const obstacles = obstaclesTo(
+    entries,
+    company,
+    await listExtensions(context, company.id),
+    options.holderChange,
+  );
+  if (obstacles.length > 0)
+    throw new Failure('invalid_request', [...obstacles, 'Nothing was written.'].join('\n'));
   if (entries.some((entry) => entry.password)) await confirmSealingKey(context);
 
   const results: ImportResult[] = [];

@@ -41,6 +41,12 @@ export async function withSipSecrets<Item extends { extension: string }>(
   return items.map((item, index) => [item, secrets[index] ?? NO_SECRET]);
 }
 
+/** `blocked`: the last password is refused, and no other has been stored since. */
+export function passwordStateOf({ current, blocked }: SipSecret): 'stored' | 'none' | 'blocked' {
+  if (current) return 'stored';
+  return blocked.length > 0 ? 'blocked' : 'none';
+}
+
 /** Null when that password is blocked. */
 export function withPassword(
   { sealer }: ServerContext,

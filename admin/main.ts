@@ -1,0 +1,25 @@
+import { initializeApp } from 'firebase-admin/app';
+
+import { Failure } from '@/contracts/failures';
+import { createContext, type ServerContext } from '@/functions/src/core/context';
+import { SEALING_KEY_NAME } from '@/functions/src/core/sealing';
+import { createSipPhoneSystem } from '@/functions/src/phone-system/sip-phone-system.adapter';
+
+import { runAdmin } from './run-admin';
+
+const { env } = process;
+
+function connect(projectId = env.GCLOUD_PROJECT || env.GOOGLE_CLOUD_PROJECT): ServerContext {
+  if (!projectId) throw new Failure('invalid_request', 'Name the project: --project ID, or GCLOUD_PROJECT.');
+  // The emulator needs no credentials, but Google's library would still ask a cloud metadata server for some.
+  if (env.FIRESTORE_EMULATOR_HOST) env.METADATA_SERVER_DETECTION ??= 'none';
+  return createContext({
+    app: initializeApp({ projectId }),
+    phoneSystem: createSipPhoneSystem(),
+    sealingKey: () => env[SEALING_KEY_NAME] ?? '',
+  });
+}
+
+// `npm run` moves to the repository's root, but file names are meant from where the command was typed.
+process.chdir(env.INIT_CWD ?? '.');
+void runAdmin(process.argv.slice(2), process, connect).then((code) => (process.exitCode = code));
