@@ -1,0 +1,191 @@
+import type { EndReason } from '@/contracts/calls';
+import type { Party } from '@/src/ports/call-engine.port';
+
+import { Lifetime } from '../lifetime';
+import type { Invitation, Line } from '../line/line';
+import type { MediaPath } from '../media/media-path';
+import type { MediaSupply } from '../media/media-supply';
+import { readCaller } from '../wire/parties';
+import { STATUS } from '../wire/statuses';
+import type { CallCore, CallNews, CallSurroundings, Move } from './call.types';
+import { Hold } from './hold';
+import { Keys } from './keys';
+import { Leg } from './leg';
+import { watchMedia } from './media-watch';
+import { Recovery } from './recovery';
+import { rescue } from './rescue';
+import { followTransfer } from './transfer';
+
+const ORDINARY_ENDS: EndReason[] = [
+  'hung_up',
+  'peer_hung_up',
+  'transferred',
+  'declined',
+  'answered_elsewhere',
+  'not_answered',
+  'caller_hung_up',
+  'cancelled',
+];
+
+/** What the user knows as one call, over however many dialogs and peer connections it takes. */
+export abstract class Call implements CallCore {
+  readonly life = new Lifetime();
+  readonly line: Line;
+  readonly supply: MediaSupply;
+  readonly hold: Hold = new Hold(this);
+  readonly keys: Keys = new Keys(this);
+  leg: Leg;
+  isAnswered = false;
+  isTransferring = false;
+  private readonly recovery: Recovery = new Recovery(this, this.hold, (life) =>
+    this.isAnswered ? rescue(this, life) : this.resumeRinging(life),
+  );
+  private successor: Leg | null = null;
+  private microphone: MediaStreamTrack | null = null;
+  private isMuted = false;
+
+  constructor(
+    private readonly id: string,
+    public peer: Party,
+    private readonly surroundings: CallSurroundings,
+    media: MediaPath,
+  ) {
+    this.line = surroundings.line;
+    this.supply = surroundings.supply;
+    this.leg = new Leg(this.life.child(), this.line, media);
+    this.listen();
+    void watchMedia(this, {
+      expectsMedia: () =>
+        this.isAnswered &&
+        !(this.hold.isOn || this.isTransferring || this.recovery.isUnderWay || this.successor),
+      arrived: () => this.mediaArrived(),
+      disconnected: () => this.successor ?? this.recovery.mediaLost(),
+    });
+  }
+
+  get media(): MediaPath {
+    return this.leg.negotiation.media;
+  }
+
+  abstract hangup(): void;
+
+  /** Picks up a call that was still ringing when its socket was lost. */
+  protected abstract resumeRinging(life: Lifetime): Promise<void>;
+
+  protected ringing?(): void;
+
+  linkChanged(up: boolean): void {
+    this.recovery.linkChanged(up);
+  }
+
+  mute(muted: boolean): void {
+    this.isMuted = muted;
+    this.applyAudio();
+  }
+
+  applyAudio(): void {
+    // Mute belongs to the track, so no renegotiation or new peer connection can undo it.
+    if (this.microphone) this.microphone.enabled = !this.isMuted && !this.hold.isOn;
+    this.media.setAudio(this.microphone, !this.hold.isOn);
+  }
+
+  tell(news: CallNews): void {
+    if (!this.life.ended) this.surroundings.emit({ ...news, callId: this.id });
+  }
+
+  identify(peer: Party): void {
+    if (peer.number !== this.peer.number) this.tell({ type: 'peerChanged', peer: (this.peer = peer) });
+  }
+
+  async moveTo(life: Lifetime, { media, number, headers, beforeLeaving }: Move): Promise<number> {
+    const leg = this.beginSuccessor(media);
+    const spare = life.keep(() => leg.life.end());
+    const status = await leg.dial(number, headers);
+    spare();
+    beforeLeaving?.(status);
+    this.settleSuccessor(leg);
+    return status;
+  }
+
+  finish(reason: EndReason): void {
+    if (this.life.ended) return;
+    this.life.end();
+    const type = ORDINARY_ENDS.includes(reason) ? 'ended' : 'failed';
+    this.surroundings.emit({ type, reason, callId: this.id });
+  }
+
+  protected openMicrophone(): void {
+    this.surroundings.webRtc.openMicrophone().then(
+      ({ track, release }) => {
+        this.life.keep(release);
+        if (this.life.ended) return;
+        this.microphone = track;
+        this.applyAudio();
+      },
+      () => this.finish('no_microphone'),
+    );
+  }
+
+  protected mediaArrived(): void {
+    this.recovery.mediaArrived();
+  }
+
+  protected startOver(media: MediaPath): void {
+    this.switchTo(new Leg(this.life.child(), this.line, media));
+  }
+
+  private listen() {
+    this.leg.listener = {
+      ringing: () => this.ringing?.(),
+      answered: () => this.answered(),
+      identified: (peer) => this.identify(peer),
+      replaced: (invitation) => void this.acceptReplacement(invitation),
+      referred: (refer, reply) =>
+        this.successor ? reply(STATUS.requestPending) : void followTransfer(this, refer, reply),
+      // The far end may hang up the old leg before the new one is answered.
+      ended: (reason) =>
+        this.successor ??
+        this.finish(this.isTransferring && reason === 'peer_hung_up' ? 'transferred' : reason),
+    };
+  }
+
+  private answered() {
+    const isNews = !this.isAnswered;
+    this.isAnswered = true;
+    if (isNews) this.tell({ type: 'active' });
+    if (!this.recovery.isUnderWay) this.hold.proceed();
+    void this.keys.flush();
+  }
+
+  /** RFC 3891 §3: someone takes the far end's place, with no ringing. */
+  private async acceptReplacement(invitation: Invitation) {
+    const leg = this.beginSuccessor(this.supply.create());
+    leg.receive(invitation);
+    await leg.answer();
+    this.settleSuccessor(leg);
+    if (leg === this.leg) this.identify(readCaller(invitation.request));
+  }
+
+  private beginSuccessor(media: MediaPath) {
+    this.successor?.life.end();
+    this.successor = new Leg(this.life.child(), this.line, media);
+    this.successor.negotiation.holding = this.leg.negotiation.holding;
+    media.setAudio(this.microphone, !this.hold.isOn);
+    return this.successor;
+  }
+
+  private settleSuccessor(leg: Leg) {
+    if (this.successor !== leg) return;
+    this.successor = null;
+    if (leg.life.ended) return this.leg.endReason && this.finish(this.leg.endReason);
+    this.switchTo(leg);
+    this.answered();
+  }
+
+  private switchTo(leg: Leg) {
+    this.leg.life.end();
+    this.leg = leg;
+    this.listen();
+    this.applyAudio();
+  }
+}

@@ -1,0 +1,73 @@
+import { acknowledge, dialogName } from '../jssip-internals';
+import type { Lifetime } from '../lifetime';
+import { hasCandidate } from '../media/ice-gathering';
+import type { MediaPath } from '../media/media-path';
+import { replacesHeaders } from '../wire/headers';
+import { isSuccess, STATUS } from '../wire/statuses';
+import type { CallCore } from './call.types';
+
+const LISTEN_MS = 120;
+const REGATHER_MS = 100;
+const CONNECT_WITHIN_MS = 3000;
+const CONNECT_POLL_MS = 50;
+const BETWEEN_ROUNDS_MS = 250;
+
+/** Just after a change of network, a peer connection can still be bound to the old address and find nothing. */
+export async function gatherAfresh(call: CallCore, life: Lifetime): Promise<MediaPath> {
+  for (;;) {
+    const media = call.supply.create();
+    life.keep(() => media === call.media || media.close());
+    if (hasCandidate(await life.during(media.describe('offer').catch(() => '')))) return media;
+    media.close();
+    await life.wait(REGATHER_MS);
+  }
+}
+
+/** RFC 3891: a new dialog, with a new peer connection, takes the place of our own. */
+export async function replaceDialog(call: CallCore, life: Lifetime): Promise<boolean> {
+  const dialog = call.leg.session && dialogName(call.leg.session);
+  if (!dialog) return false;
+  const { extension } = call.line.registration;
+  // A proxy needs the far end's number. Asterisk takes any that its dialplan knows, as it surely knows ours.
+  for (const number of new Set([call.peer.number ?? extension, extension])) {
+    const media = await gatherAfresh(call, life);
+    const status = await life.during(call.moveTo(life, { media, number, headers: replacesHeaders(dialog) }));
+    if (isSuccess(status) || status === STATUS.noSuchCall) return isSuccess(status);
+  }
+  return false;
+}
+
+/** Resolves when an answered call has its signalling and its media again. It tries for as long as `life` lasts. */
+export async function rescue(call: CallCore, life: Lifetime): Promise<void> {
+  // The far end takes no new INVITE while it misses the ACK for our last.
+  if (call.leg.session) acknowledge(call.leg.session);
+  for (let round = 0; ; round++) {
+    const renewed = !(await isReceiving(call, life)) && (await renewMedia(call, life));
+    // RFC 3261 §12.2: a plain re-INVITE tells the phone system which socket now reaches us.
+    if ((renewed || isSuccess(await call.leg.reinvite(life))) && (await connects(call, life))) return;
+    await life.wait(BETWEEN_ROUNDS_MS * 2 ** round);
+  }
+}
+
+/** Never by an ICE restart: with Asterisk, Chromium keeps the old credentials and falls silent 6 s later. */
+async function renewMedia(call: CallCore, life: Lifetime) {
+  if (await replaceDialog(call, life)) return true;
+  const status = await call.leg.reinvite(life, await gatherAfresh(call, life));
+  call.applyAudio();
+  return isSuccess(status);
+}
+
+async function isReceiving({ media }: CallCore, life: Lifetime) {
+  const before = await media.read();
+  await life.wait(LISTEN_MS);
+  const after = await life.during(media.read());
+  return after.receivedPackets > before.receivedPackets && media.state === 'connected';
+}
+
+async function connects({ media }: CallCore, life: Lifetime) {
+  for (let waited = 0; waited < CONNECT_WITHIN_MS; waited += CONNECT_POLL_MS) {
+    if (media.state === 'connected') return true;
+    await life.wait(CONNECT_POLL_MS);
+  }
+  return false;
+}

@@ -1,0 +1,17 @@
+import { mediaDevices, registerGlobals } from 'react-native-webrtc';
+
+import type { WebRtc } from './platform.types';
+
+export function createWebRtc(): WebRtc {
+  registerGlobals();
+  return {
+    createConnection: (configuration) => new RTCPeerConnection(configuration),
+    async openMicrophone() {
+      const stream = await mediaDevices.getUserMedia({ audio: true });
+      // Here `stop()` only disables a track; `release()` gives the microphone back.
+      return { track: stream.getTracks()[0] as unknown as MediaStreamTrack, release: () => stream.release() };
+    },
+    // The native library plays every remote track by itself.
+    play: () => () => undefined,
+  };
+}

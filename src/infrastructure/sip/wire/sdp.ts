@@ -1,0 +1,18 @@
+/** RFC 5763 §5: DTLS-SRTP has a secure profile and a certificate's fingerprint. */
+export const isEncrypted = (sdp: string): boolean =>
+  /^a=fingerprint:/m.test(sdp) && !/^m=audio [1-9]\d* RTP\/AVP/m.test(sdp);
+
+/** RFC 3264 §8.4. */
+export const isHolding = (sdp: string): boolean => /^a=(sendonly|inactive)\b/m.test(sdp);
+
+/** RFC 6337 §5.3: the side that holds declines to receive, in its answers as in its offers. */
+export const withHold = (sdp: string): string =>
+  sdp.replace(/^a=sendrecv\b/gm, 'a=sendonly').replace(/^a=recvonly\b/gm, 'a=inactive');
+
+/** RFC 3264 §8: a dialog keeps one origin with a rising version, whichever peer connection speaks. */
+export function createOriginStamp(): (sdp: string) => string {
+  let sessionId: string | undefined;
+  let version = 0;
+  return (sdp) =>
+    sdp.replace(/^o=\S+ (\d+) \d+/m, (_, id: string) => `o=- ${(sessionId ??= id)} ${++version}`);
+}
