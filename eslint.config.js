@@ -1,6 +1,8 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
+const hermesRules = require('./scripts/hermes-rules');
+
 const appFiles = ['index.ts', '{app,components,constants,contracts,hooks,src}/**/*.{ts,tsx}'];
 const bySubpath = 'Import by subpath: the root import puts the whole package in the bundle.';
 const heavyRoots = [
@@ -51,6 +53,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: appFiles, ignores: ['**/*.web.{ts,tsx}'], rules: hermesRules },
   {
     files: ['**/*.styles.ts'],
     // A style factory's type is its sheet.

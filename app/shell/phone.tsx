@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -34,6 +35,7 @@ function Coverable({ children }: PropsWithChildren): ReactNode {
   return (
     <>
       <Inert when={covered}>{children}</Inert>
+      {callShown && <StatusBar style="light" />}
       {blocked && !callShown && <MicrophoneSheet />}
     </>
   );

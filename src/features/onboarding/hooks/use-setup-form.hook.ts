@@ -2,9 +2,9 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { reasonOf, type FailureReason } from '@/contracts/failures';
 import { manualSetupSchema, type ManualSetup, type SetupCode } from '@/contracts/setup-code';
 import { setUpExtension } from '@/src/domains/account/setup.service';
+import { useFailureWords } from '@/src/domains/shared/components/use-failure-words.hook';
 import { useAppDispatch } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
@@ -19,28 +19,29 @@ export interface SetupForm extends Pick<UseFormReturn<ManualSetup>, 'control' | 
 }
 
 export function useSetupForm(known: Omit<ManualSetup, 'password'>, onDone?: () => void): SetupForm {
-  const text = useText();
+  const describe = useFailureWords(useText().onboarding.setup.failures);
   const dispatch = useAppDispatch();
   const { control, setFocus, handleSubmit, reset } = useForm<ManualSetup>({
     resolver: standardSchemaResolver(manualSetupSchema),
     defaultValues: { domain: known.domain, extension: known.extension, password: '' },
   });
-  const [outcome, setOutcome] = useState<FailureReason | 'busy' | null>(null);
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
   const running = useRef(false);
   const codeToken = useRef<string | null>(null);
 
   const attempt: SetupForm['attempt'] = async (step) => {
     if (running.current) return;
     running.current = true;
-    setOutcome('busy');
+    setBusy(true);
+    setFailure(null);
     try {
-      const result = await step();
-      setOutcome(null);
-      return result;
+      return await step();
     } catch (error) {
-      setOutcome(reasonOf(error));
+      setFailure(describe(error));
     } finally {
       running.current = false;
+      setBusy(false);
     }
   };
 
@@ -54,14 +55,13 @@ export function useSetupForm(known: Omit<ManualSetup, 'password'>, onDone?: () =
       }),
     )();
 
-  const failures: Partial<Record<FailureReason, string>> = text.onboarding.setup.failures;
   return {
     control,
     setFocus,
     attempt,
     submit,
-    busy: outcome === 'busy',
-    failure: outcome && outcome !== 'busy' ? (failures[outcome] ?? text.common.alerts.unexpected) : null,
+    busy,
+    failure,
     submitCode({ domain, ext, token }) {
       codeToken.current = token;
       reset({ domain, extension: ext, password: token });

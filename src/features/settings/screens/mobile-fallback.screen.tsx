@@ -7,28 +7,29 @@ import { useLeaveGuard } from '@/components/ui/dialog/use-leave-guard.hook';
 import { Field } from '@/components/ui/field/field';
 import { FormPanel } from '@/components/ui/form-panel/form-panel';
 import { formatNumber, toE164 } from '@/contracts/dialling';
-import { reasonOf, type FailureReason } from '@/contracts/failures';
 import { selectAccount, selectCompany } from '@/src/domains/account/account.selectors';
 import { setMobileNumber } from '@/src/domains/account/session.service';
+import { useFailureWords } from '@/src/domains/shared/components/use-failure-words.hook';
 import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
 export function MobileFallbackScreen(): ReactNode {
   const { common, settings } = useText();
   const words = settings.mobile;
+  const describe = useFailureWords(words.failures);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { region } = useAppSelector(selectCompany);
   const { mobileNumber } = useAppSelector(selectAccount);
   const saved = mobileNumber ? formatNumber(mobileNumber, region) : '';
   const [typed, setTyped] = useState(saved);
-  const [outcome, setOutcome] = useState<{ busy?: true; invalid?: true; failure?: FailureReason }>({});
+  const [outcome, setOutcome] = useState<{ busy?: true; invalid?: true; failure?: string }>({});
   const leave = useLeaveGuard(typed !== saved);
 
   const store = (number: string | null): void => {
     setOutcome({ busy: true });
     dispatch(setMobileNumber(number)).then(leave, (error: unknown) =>
-      setOutcome({ failure: reasonOf(error) }),
+      setOutcome({ failure: describe(error) }),
     );
   };
   const save = (): void => {
@@ -37,11 +38,10 @@ export function MobileFallbackScreen(): ReactNode {
     else if (!outcome.busy) store(number);
   };
 
-  const failures: Partial<Record<FailureReason, string>> = words.failures;
   return (
     <FormPanel
       title={words.title}
-      error={outcome.failure && (failures[outcome.failure] ?? common.alerts.unexpected)}
+      error={outcome.failure}
       onCancel={navigation.goBack}
       submit={{ label: common.save, busy: outcome.busy, onPress: save }}
     >
