@@ -5,6 +5,7 @@ import { Command, CommanderError } from 'commander';
 import { Failure, reasonOf } from '@/contracts/failures';
 import type { ServerContext } from '@/functions/src/core/context';
 
+import { registerAsteriskCommand } from './commands/asterisk.command';
 import { registerCheckCommand } from './commands/check.command';
 import { registerCompanyCommand } from './commands/company.command';
 import { registerDevicesCommand } from './commands/devices.command';
@@ -19,6 +20,7 @@ const COMMANDS = [
   registerExtensionsCommand,
   registerWelcomeCommand,
   registerDevicesCommand,
+  registerAsteriskCommand,
   registerCheckCommand,
 ];
 

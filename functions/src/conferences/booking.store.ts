@@ -4,6 +4,7 @@ import { LIMITS, MINUTE_MS, TIMING } from '@/contracts/limits';
 import { paths } from '@/contracts/paths';
 
 import type { ServerContext } from '../core/context';
+import { queries } from '../core/queries';
 
 const LONGEST_BOOKING_MS = TIMING.joinOpensMs + LIMITS.conferenceMaxMinutes * MINUTE_MS;
 
@@ -28,10 +29,7 @@ export async function readTakenRooms(
   { tenantId, id, opensAt, endsAt }: { tenantId: string; id: string; opensAt: number; endsAt: number },
 ): Promise<Set<string>> {
   const near = await transaction.get(
-    db
-      .collection(paths.bookings(tenantId))
-      .where('endsAt', '>', opensAt)
-      .where('endsAt', '<', endsAt + LONGEST_BOOKING_MS),
+    queries.bookingsEndingBetween(db, tenantId, opensAt, endsAt + LONGEST_BOOKING_MS),
   );
   const others = near.docs.filter((one) => one.id !== id).map((one) => one.data() as Booking);
   return new Set(others.filter((other) => other.opensAt < endsAt).map((other) => other.room));
@@ -44,12 +42,6 @@ export async function findOccupant(
   room: string,
 ): Promise<string | null> {
   const now = context.now();
-  const { docs } = await context.db
-    .collection(paths.bookings(tenantId))
-    .where('room', '==', room)
-    .where('endsAt', '>', now)
-    .orderBy('endsAt')
-    .limit(1)
-    .get();
+  const { docs } = await queries.nextBookingOfRoom(context.db, tenantId, room, now).get();
   return docs.find((next) => (next.data() as Booking).opensAt <= now)?.id ?? null;
 }

@@ -22,7 +22,7 @@ import { paths } from '@/contracts/paths';
 
 import { readCompany } from '../companies/company.store';
 import type { ServerContext } from '../core/context';
-import { expiring, readDocument, synced } from '../core/documents';
+import { expiring, readDocument, readDocuments, synced } from '../core/documents';
 import { isOutsideNumber } from '../tolls/toll.rules';
 import { mayRing } from '../tolls/toll.service';
 import { bookingPath, conferencePath, readTakenRooms, type Booking } from './booking.store';
@@ -46,9 +46,8 @@ async function readHosted(
 
 /** Checks that all of them work at the host's company, and gives the host's name. */
 async function checkMembers(context: ServerContext, host: Host, invited: string[]): Promise<string> {
-  const directory = context.db.collection(paths.directory(host.tenantId));
-  const rows = await context.db.getAll(...[host.uid, ...invited].map((uid) => directory.doc(uid)));
-  const [own, ...others] = rows.map((row) => row.data() as Colleague | undefined);
+  const rows = [host.uid, ...invited].map((uid) => `${paths.directory(host.tenantId)}/${uid}`);
+  const [own, ...others] = await readDocuments<Colleague>(context, rows);
   if (!own || invited.includes(host.uid) || others.some((one) => !one?.active)) {
     throw new Failure('unknown_participant');
   }

@@ -1,18 +1,14 @@
 import { statusAt, type Conference } from '@/contracts/conferences';
-import { paths } from '@/contracts/paths';
 
 import type { ServerContext } from '../core/context';
 import { readDocument, synced } from '../core/documents';
+import { queries } from '../core/queries';
 
 /** Moves each conference that has begun to live, and then to ended. */
 export async function sweepConferences(context: ServerContext): Promise<void> {
   const now = context.now();
   const isBehind = (conference: Conference): boolean => statusAt(conference, now) !== conference.status;
-  const begun = await context.db
-    .collection(paths.conferences)
-    .where('status', 'in', ['scheduled', 'live'])
-    .where('startAt', '<=', now)
-    .get();
+  const begun = await queries.begunConferences(context.db, now).get();
 
   const behind = begun.docs.filter((one) => isBehind(one.data() as Conference));
   await Promise.all(

@@ -25,4 +25,24 @@ export const queries = {
       .collection(paths.messages(conversationId))
       .where('senderId', '==', senderId)
       .where('sentAt', '>=', Timestamp.fromMillis(fromMs)),
+
+  extensionShowing: (db: Firestore, tenantId: string, number: string): Query =>
+    db.collection(paths.extensions(tenantId)).where('callerIdNumber', '==', number).limit(1),
+
+  bookingsEndingBetween: (db: Firestore, tenantId: string, afterMs: number, beforeMs: number): Query =>
+    db.collection(paths.bookings(tenantId)).where('endsAt', '>', afterMs).where('endsAt', '<', beforeMs),
+
+  nextBookingOfRoom: (db: Firestore, tenantId: string, room: string, nowMs: number): Query =>
+    db
+      .collection(paths.bookings(tenantId))
+      .where('room', '==', room)
+      .where('endsAt', '>', nowMs)
+      .orderBy('endsAt')
+      .limit(1),
+
+  begunConferences: (db: Firestore, nowMs: number): Query =>
+    db
+      .collection(paths.conferences)
+      .where('status', 'in', ['scheduled', 'live'])
+      .where('startAt', '<=', nowMs),
 };

@@ -9,7 +9,7 @@ import type { OwnPresence } from '@/contracts/presence';
 
 import { writeNotice } from '../conferences/notice.store';
 import type { ServerContext } from '../core/context';
-import { readDocument } from '../core/documents';
+import { readDocument, readDocuments } from '../core/documents';
 import { refundQuotas, spendQuotas } from '../core/rate-limit';
 import { mayRing, spendTollCall } from '../tolls/toll.service';
 
@@ -79,11 +79,9 @@ export async function noteMissedCall(
     quality: null,
   };
 
-  const traces = [paths.notices, paths.calls, paths.tombstones].map((path) =>
-    context.db.collection(path(uid)).doc(id),
-  );
+  const traces = [paths.notices, paths.calls, paths.tombstones].map((path) => `${path(uid)}/${id}`);
   await context.db.runTransaction(async (transaction) => {
-    if ((await transaction.getAll(...traces)).some((trace) => trace.exists)) return;
+    if ((await readDocuments(context, traces, transaction)).some(Boolean)) return;
     writeNotice(context, transaction, uid, { id, kind: 'missed_call', createdAt: context.now(), call });
   });
   return { verdict: 'noted' };

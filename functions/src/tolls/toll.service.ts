@@ -1,8 +1,8 @@
 import type { Company } from '@/contracts/company';
 import { DAY_MS } from '@/contracts/limits';
-import { paths } from '@/contracts/paths';
 
 import type { ServerContext } from '../core/context';
+import { queries } from '../core/queries';
 import { spendQuotas } from '../core/rate-limit';
 import { isOrdinaryLine } from './toll.rules';
 
@@ -12,8 +12,7 @@ export const TOLL_CALLS_A_DAY = 100;
 export async function mayRing(context: ServerContext, company: Company, number: string): Promise<boolean> {
   if (!isOrdinaryLine(number, company)) return false;
   if (number === company.mainNumber || number === company.conferenceDialIn) return false;
-  const extensions = context.db.collection(paths.extensions(company.id));
-  return (await extensions.where('callerIdNumber', '==', number).limit(1).get()).empty;
+  return (await queries.extensionShowing(context.db, company.id, number).get()).empty;
 }
 
 /** Counts one call against the user's daily cap. False once the cap is reached. */
