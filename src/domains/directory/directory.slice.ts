@@ -32,13 +32,16 @@ export const directorySlice = createSlice({
         else delete state.onScreen[payload.colleagueId];
       },
     },
-    /** Someone who was asked about and not heard of is offline. */
+    /** The server's whole answer about `ids`. Someone that it leaves out is offline. */
     presenceHeard(
       { presence },
-      { payload }: PayloadAction<{ asked: readonly string[]; heard: readonly ShownPresence[] }>,
+      { payload }: PayloadAction<{ ids: readonly string[]; heard: readonly ShownPresence[] }>,
     ) {
-      for (const id of payload.asked) presence[id] = { state: 'offline', since: null };
-      for (const { id, state, updatedAt } of payload.heard) presence[id] = { state, since: updatedAt };
+      const heard = new Map(payload.heard.map((one) => [one.id, one]));
+      for (const id of payload.ids) {
+        const { state = 'offline', updatedAt: since = null } = heard.get(id) ?? {};
+        if (presence[id]?.state !== state || presence[id].since !== since) presence[id] = { state, since };
+      }
     },
     presenceForgotten({ presence }, { payload }: PayloadAction<readonly string[]>) {
       for (const id of payload) delete presence[id];

@@ -52,14 +52,10 @@ export const watchPresence: AccountWatcher = async (scope) => {
     return repage([...listening.keys()], onScreen);
   };
 
-  const hear = (page: Page): Unsubscribe => {
-    let asked = page;
-    return presence.watch(identity, page === selectWholeCompany(getState()) ? 'all' : page, (heard) => {
-      dispatch(presenceHeard({ asked, heard }));
-      // Only the first answer is about everyone.
-      asked = [];
-    });
-  };
+  const hear = (ids: Page): Unsubscribe =>
+    presence.watch(identity, ids === selectWholeCompany(getState()) ? 'all' : ids, (heard) =>
+      dispatch(presenceHeard({ ids, heard })),
+    );
 
   const listen = (): void => {
     const needed = neededPages(getState());

@@ -15,6 +15,7 @@ import { ChatList } from '../components/chat-list';
 import { Conversation } from '../components/conversation';
 
 const FILTERS = ['all', 'unread'] as const;
+type Filter = (typeof FILTERS)[number];
 
 export function ChatScreen(): ReactNode {
   const { common, chat: words } = useText();
@@ -23,7 +24,7 @@ export function ChatScreen(): ReactNode {
   const wide = useWidth() !== 'phone';
   const hasChats = useAppSelector((state) => selectChatList(state).length > 0);
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [filter, setFilter] = useState<Filter>('all');
 
   const openId = wide ? params?.peerId : undefined;
   const open = (peerId: string): void =>
@@ -41,7 +42,7 @@ export function ChatScreen(): ReactNode {
         hasChats && (
           <>
             <SearchBar label={words.search} value={query} onChangeText={setQuery} />
-            <FilterPills
+            <FilterPills<Filter>
               label={words.filters}
               options={FILTERS.map((value) => ({ value, label: words[value] }))}
               value={filter}

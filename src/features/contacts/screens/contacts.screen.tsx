@@ -66,7 +66,7 @@ export function ContactsScreen(): ReactNode {
             onChangeText={setQuery}
           />
           <View style={styles.spread}>
-            <FilterPills
+            <FilterPills<Segment>
               label={words.segments}
               options={SEGMENTS.map((value) => ({ value, label: words[value] }))}
               value={segment}
