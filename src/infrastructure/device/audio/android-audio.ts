@@ -1,4 +1,3 @@
-import { setAudioModeAsync } from 'expo-audio';
 import { DeviceEventEmitter } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 
@@ -36,8 +35,7 @@ function on<Name extends keyof Events>(name: Name, listener: Listener<Events[Nam
   return () => subscription.remove();
 }
 
-export function createAndroidAudio(): PhoneAudio {
-  let isTalking = false;
+export function createAndroidAudio(isTalking: () => boolean): PhoneAudio {
   let routes: AudioRoutes = { available: [], currentId: null };
 
   on('onAudioDeviceChanged', ({ availableAudioDeviceList, selectedAudioDevice }) => {
@@ -46,23 +44,18 @@ export function createAndroidAudio(): PhoneAudio {
   });
   // A music player never gives the audio back, so the call takes it, as a mobile call would.
   on('onAudioFocusChange', ({ eventCode }) => {
-    if (isTalking && eventCode === FOCUS.lost) void InCallManager.requestAudioFocus();
+    if (isTalking() && eventCode === FOCUS.lost) void InCallManager.requestAudioFocus();
   });
   // The library ends its session with the window, though the call goes on.
-  androidHandset?.addListener('onWindowClosed', () => isTalking && InCallManager.start());
+  androidHandset?.addListener('onWindowClosed', () => isTalking() && InCallManager.start());
 
   return {
-    async setSession(talking) {
-      isTalking = talking;
-      if (!talking) InCallManager.stop();
-      // This resets Android's audio mode, so it never runs inside the library's session.
-      await setAudioModeAsync({
-        interruptionMode: 'mixWithOthers',
-        playsInSilentMode: talking,
-        shouldPlayInBackground: true,
-      });
-      if (talking) InCallManager.start();
-    },
+    modeFor: (talking) => ({
+      // A tone that asked for the audio focus would look like an interruption of the call.
+      interruptionMode: 'mixWithOthers',
+      playsInSilentMode: talking,
+      shouldPlayInBackground: true,
+    }),
     startSound(sound) {
       // These two follow the ring and call volumes, where a file would follow the media volume.
       if (sound === 'ringtone') {

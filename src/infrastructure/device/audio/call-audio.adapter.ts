@@ -1,5 +1,7 @@
+import { setAudioModeAsync } from 'expo-audio';
 import { selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
 
 import type { CallAudio, CallSound } from '@/src/ports/call-audio.port';
 
@@ -13,10 +15,6 @@ import { createKeyPlayer } from './sound-player';
 const CLOSING_TONE_MS = 1700;
 
 export function createCallAudio(): CallAudio {
-  const { setSession, startSound, ...routing } =
-    Platform.OS === 'android' ? createAndroidAudio() : createIosAudio();
-  const playKeyTone = createKeyPlayer();
-
   const wanted = { sound: null as CallSound | null, inCall: false };
   /** Unset until the first sound, so that merely opening the app leaves the phone's audio alone. */
   let talking: boolean | undefined;
@@ -24,9 +22,21 @@ export function createCallAudio(): CallAudio {
   let closingTimer: ReturnType<typeof setTimeout> | undefined;
   let lastStep: Promise<unknown> = Promise.resolve();
 
+  const createPhoneAudio = Platform.OS === 'android' ? createAndroidAudio : createIosAudio;
+  const { modeFor, startSound, ...routing } = createPhoneAudio(() => talking === true);
+  const playKeyTone = createKeyPlayer();
+
   /** A phone refuses sounds while a mobile call has the audio. The next step still gets its turn. */
   const inTurn = (step: () => unknown): void => {
     lastStep = Promise.allSettled([lastStep.then(step)]);
+  };
+
+  /** Setting the mode undoes InCallManager's work, so it happens outside that library's session. */
+  const setSession = async (shouldTalk: boolean): Promise<void> => {
+    talking = shouldTalk;
+    if (!shouldTalk) InCallManager.stop();
+    await Promise.allSettled([setAudioModeAsync(modeFor(shouldTalk))]);
+    if (shouldTalk) InCallManager.start();
   };
 
   const settle = async (): Promise<void> => {
@@ -39,7 +49,6 @@ export function createCallAudio(): CallAudio {
     // A call's last tone belongs where the call was heard, not on the loudspeaker.
     const shouldTalk = wanted.inCall || (talking === true && sound !== null && !repeats(sound));
     if (talking !== shouldTalk) await setSession(shouldTalk);
-    talking = shouldTalk;
     if (sound) playing ??= { sound, stop: startSound(sound) };
   };
 

@@ -1,5 +1,4 @@
 import { requireNativeModule } from 'expo';
-import { setAudioModeAsync } from 'expo-audio';
 import { Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 
@@ -40,29 +39,23 @@ function readRoutes(session: AudioSessionModule): AudioRoutes {
   };
 }
 
-export function createIosAudio(): PhoneAudio {
+export function createIosAudio(isTalking: () => boolean): PhoneAudio {
   const session = requireNativeModule<AudioSessionModule>('LongcordAudioSession');
-  let isTalking = false;
 
   // Left alone, the library would darken the screen under a hand on every route.
   session.addListener('onRouteChange', () => {
-    if (isTalking && readRoutes(session).currentId === 'earpiece') InCallManager.startProximitySensor();
+    if (isTalking() && readRoutes(session).currentId === 'earpiece') InCallManager.startProximitySensor();
     else InCallManager.stopProximitySensor();
   });
 
   return {
-    async setSession(talking) {
-      isTalking = talking;
-      if (!talking) InCallManager.stop();
-      await setAudioModeAsync({
-        interruptionMode: talking ? 'doNotMix' : 'mixWithOthers',
-        playsInSilentMode: talking,
-        shouldPlayInBackground: talking,
-        allowsRecording: talking,
-        shouldRouteThroughEarpiece: talking,
-      });
-      if (talking) InCallManager.start();
-    },
+    modeFor: (talking) => ({
+      interruptionMode: talking ? 'doNotMix' : 'mixWithOthers',
+      playsInSilentMode: talking,
+      shouldPlayInBackground: talking,
+      allowsRecording: talking,
+      shouldRouteThroughEarpiece: talking,
+    }),
     startSound(sound) {
       if (sound !== 'ringtone') return playSoundFile(sound);
       const stopFile = playSoundFile(sound);
