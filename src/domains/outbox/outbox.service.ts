@@ -23,7 +23,7 @@ export const enqueue =
     });
 
     let stored: Promise<void> | undefined;
-    dispatch(writesOffered({ writes, answer: (promise) => (stored = promise) }));
+    dispatch(writesOffered({ writes, answer: (promise) => void (stored = promise) }));
     if (!stored) throw new Failure('signed_out');
     await stored;
   };
