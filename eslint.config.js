@@ -64,7 +64,11 @@ module.exports = defineConfig([
   },
   {
     files: ['test/**/*.{ts,tsx}'],
-    // Jest's mock factories must use require, and Playwright's fixtures call a function named `use`.
-    rules: { '@typescript-eslint/no-require-imports': 'off', 'react-hooks/rules-of-hooks': 'off' },
+    // Jest's mock factories must use require, and Playwright's fixtures are written `({}, use) =>`.
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': 'off',
+    },
   },
 ]);

@@ -3,7 +3,7 @@ export interface FilterPillsProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** `tab` switches what is shown; `radio` sets a value. */
   role?: 'tab' | 'radio';
 }

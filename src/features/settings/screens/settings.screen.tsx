@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button/button';
 import { Page } from '@/components/ui/page/page';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { selectAccount, selectCompany } from '@/src/domains/account/account.selectors';
+import { UnsentNotice } from '@/src/domains/outbox/components/unsent-notice';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
@@ -38,9 +39,11 @@ export function SettingsScreen(): ReactNode {
           </AppText>
         </View>
       </View>
+      <UnsentNotice recordId="presence" />
       <PresenceSection />
       <ExtensionSection />
       <ReachSection />
+      <UnsentNotice recordId="settings" />
       <NotificationsSection />
       <AppearanceSection />
       <SignOutButton />
