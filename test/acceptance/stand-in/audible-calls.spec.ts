@@ -1,0 +1,43 @@
+import { connect, expectCall, expectNoCall, pickParty } from '../../support/app/call-steps';
+import { expectConversation, expectHearing, test } from '../fixtures';
+
+test('calls through the stand-in PBX are audible', async ({ company, pbx, signedIn }) => {
+  const [ada, bruno] = await Promise.all([signedIn(0), signedIn(1)]);
+  const hangUp = async (...phones) => {
+    for (const phone of phones) await phone.button('End').click();
+    await expectNoCall(ada, bruno);
+  };
+
+  await test.step('the echo test', async () => {
+    await ada.dial('*43');
+    await expectHearing(ada, [ada]);
+    await hangUp(ada);
+  });
+
+  await test.step('phone to phone, where hold goes to the far phone', async () => {
+    await connect(ada, bruno);
+    await expectConversation(ada, bruno);
+    await ada.button('Hold').click();
+    await Promise.all([expectHearing(ada, []), expectHearing(bruno, [])]);
+    await ada.button('Resume').click();
+    await expectConversation(ada, bruno);
+    await hangUp(bruno);
+  });
+
+  await test.step('a conference room', async () => {
+    await Promise.all([ada, bruno].map((phone) => phone.dial(company.company.conferenceRooms[0])));
+    await expectConversation(ada, bruno);
+    await hangUp(ada, bruno);
+  });
+
+  await test.step('the pretend outside line, transferred to a colleague', async () => {
+    await ada.dial('415 555 0170');
+    await expectHearing(ada, [pbx]);
+    await pickParty(ada, 'Transfer', bruno.name);
+    await ada.button('Transfer now').click();
+    await expectCall(bruno, '(415) 555-0170', 'Incoming call');
+    await bruno.button('Answer').click();
+    await expectHearing(bruno, [pbx]);
+    await hangUp(bruno);
+  });
+});
