@@ -67,14 +67,15 @@ function publish(
   { before, after, hostName }: { before: Conference | null; after: Conference; hostName: string },
 ): Conference {
   const conference = { ...after, revision: before ? before.revision + 1 : 0 };
-  const { id: conferenceId, title, startAt } = conference;
   transaction.set(
-    context.db.doc(conferencePath(conferenceId)),
-    synced(expiring(conference, endOf(conference) + KEPT_AFTER_END_MS)),
+    context.db.doc(conferencePath(after.id)),
+    synced(expiring(conference, endOf(after) + KEPT_AFTER_END_MS)),
   );
-  const news = { createdAt: context.now(), conferenceId, title, startAt, hostName };
-  for (const [uid, kind] of noticesFor(before, conference)) {
-    writeNotice(context, transaction, uid, { ...news, id: randomUUID(), kind });
+  const news = { createdAt: context.now(), conferenceId: after.id, hostName };
+  for (const [uid, kind] of noticesFor(before, after)) {
+    // Someone who was removed learns nothing of the new plan.
+    const { title, startAt } = kind === 'conference_removed' && before ? before : after;
+    writeNotice(context, transaction, uid, { ...news, id: randomUUID(), kind, title, startAt });
   }
   return conference;
 }
