@@ -29,8 +29,14 @@ export function tidyText(cell?: string): string {
 
 /** The part of `"Name" <part>` that counts, without the apostrophe that marks a spreadsheet's text. */
 function bare(cell?: string): string {
-  const text = tidyText(cell).replace(/^'/, '');
+  const text = tidyText(cell).normalize('NFKC').replace(/^'/, '');
   return /<([^<>]*)>$/.exec(text)?.[1]?.trim() ?? text;
+}
+
+/** Beside a surname column, "Name" may hold the whole name or only the first. */
+function nameOf(cells: Cells): string {
+  const [name = '', first = '', last = ''] = [cells.name, cells.firstName, cells.lastName].map(tidyText);
+  return name && name.includes(last) ? name : `${first || name} ${last}`.trim();
 }
 
 const fitting = (schema: z.ZodMiniType<string>) => (text: string) => schema.safeParse(text).data;
@@ -56,8 +62,6 @@ export function readEntry(cells: Cells, region: string): { entry: ExtensionEntry
     return null;
   }
 
-  const [whole, first, last] = [cells.name, cells.firstName, cells.lastName].map(tidyText);
-  const nameText = whole?.includes(last ?? '') && whole ? whole : `${first || whole} ${last}`.trim();
   const tooLong = (limit: number): string => `is longer than ${limit} characters`;
 
   const extension = read(
@@ -67,7 +71,7 @@ export function readEntry(cells: Cells, region: string): { entry: ExtensionEntry
     'is not 2 to 6 digits',
     true,
   );
-  const name = read('name', nameText, fitting(nameField), tooLong(LIMITS.nameLength), true);
+  const name = read('name', nameOf(cells), fitting(nameField), tooLong(LIMITS.nameLength), true);
   const details = {
     email: read('e-mail', bare(cells.email), fitting(emailField), 'is not one e-mail address'),
     callerIdNumber: read(

@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import MailComposer from 'nodemailer/lib/mail-composer';
 import { toBuffer } from 'qrcode';
 
 import { writeSetupCode } from '@/contracts/setup-code';
@@ -10,9 +10,8 @@ import type { Welcome, WelcomeContent } from './welcome.types';
 const PICTURE_ID = 'setup-code@longcord';
 /** Grey, with one PNG filter: trying all five on each row of a colour picture takes most of the time. */
 const PNG_OPTIONS = { colorType: 0, filterType: 2, deflateLevel: 6 };
-
-/** It sends nothing: it hands each message back. */
-const composer = createTransport({ streamTransport: true, buffer: true, newline: 'windows' });
+/** With that header, mail programs open the file as a draft. Mail's lines end in CRLF (RFC 5322). */
+const AS_DRAFT = { headers: { 'X-Unsent': '1' }, newline: 'windows' };
 
 function plainText({ greeting, intro, open, manual, closing }: WelcomeContent): string {
   const links = open && [open.title, ...open.links.map(({ label, address }) => `${label}: ${address}`)];
@@ -25,18 +24,17 @@ export async function renderWelcome(welcome: Welcome): Promise<{ html: string; e
   const content = welcomeContent(welcome);
   const picture =
     issued && (await toBuffer(writeSetupCode(issued.code), { scale: 5, rendererOpts: PNG_OPTIONS }));
-  const { message } = await composer.sendMail({
+  const mail = new MailComposer({
     from,
     to: email ? { name, address: email } : undefined,
     subject: content.subject,
-    // Mail programs open such a file as a draft, ready to send.
-    headers: { 'X-Unsent': '1' },
+    ...AS_DRAFT,
     text: plainText(content),
     html: welcomePage(content, `cid:${PICTURE_ID}`),
     attachments: picture ? [{ filename: 'setup-code.png', content: picture, cid: PICTURE_ID }] : [],
   });
   return {
     html: welcomePage(content, `data:image/png;base64,${picture?.toString('base64')}`),
-    eml: message as Buffer,
+    eml: await mail.compile().build(),
   };
 }

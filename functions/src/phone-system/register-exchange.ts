@@ -16,6 +16,15 @@ interface ExchangeEvents {
   finish(result: LoginResult): void;
 }
 
+/** JsSIP's parser answers most damage with nothing, but throws at some. */
+function readMessage(text: string): ParsedMessage | undefined {
+  try {
+    return parseMessage(text);
+  } catch {
+    return undefined;
+  }
+}
+
 /**
  * Tests a password with a REGISTER that has no Contact. That only asks for the extension's bindings
  * (RFC 3261 section 10.2.3), so it evicts no phone. Returns the handler of incoming messages.
@@ -59,7 +68,7 @@ export function startRegisterExchange(
 
   register();
   return (message) => {
-    const response = parseMessage(message);
+    const response = readMessage(message);
     const status = response?.status_code ?? 0;
     if (response?.call_id !== id || response.cseq !== sequence || status < 200) return;
 
