@@ -16,6 +16,8 @@ import { createEmitter } from './emitter';
 const eachCollection = <Value>(make: () => Value) =>
   Object.fromEntries(COLLECTIONS.map((name) => [name, make()])) as Record<Collection, Value>;
 
+const idsIn = ({ records, deletedIds }: Changes) => [...records.map(({ id }) => id), ...deletedIds];
+
 /** The fake backend's documents. A row without a record is a tombstone. */
 export function createFakeRecords() {
   const rows = eachCollection(() => new Map<string, { record?; syncedAt: number }>());
@@ -89,20 +91,21 @@ export function createFakeRecords() {
     watch(_identity: Identity, collection: Collection, since: number, listener: (event: SyncEvent) => void) {
       let open = true;
       let toldUpTo = since;
-      const report = () => {
+      const report = (ids = [...rows[collection].keys()]) => {
         if (!open) return;
         if (link === 'failing') return listener({ type: 'failed' });
         if (link === 'up' && isHeardWhole(collection))
           return listener({ type: 'whole', records: records(collection) });
-        const news = link === 'up' ? [...rows[collection]].filter(([, row]) => row.syncedAt > toldUpTo) : [];
+        const rowOf = (id: string) => rows[collection].get(id);
+        const news = link === 'up' ? ids.filter((id) => rowOf(id).syncedAt > toldUpTo) : [];
         if (link === 'up') toldUpTo = Math.max(toldUpTo, lastStamp);
         reads[collection] += news.length;
-        const deletedIds = news.filter(([, row]) => !row.record).map(([id]) => id);
-        const changes = { collection, records: news.flatMap(([, row]) => row.record ?? []), deletedIds };
+        const deletedIds = news.filter((id) => !rowOf(id).record);
+        const changes = { collection, records: news.flatMap((id) => rowOf(id).record ?? []), deletedIds };
         listener({ type: 'changes', changes, current: link === 'up' });
       };
       const stops = [
-        changed.on((changes) => changes.collection === collection && report()),
+        changed.on((changes) => changes.collection === collection && report(idsIn(changes))),
         linkChanged.on(report),
         times.on(
           (time) => collection === 'presence' && link === 'up' && listener({ type: 'serverTime', time }),

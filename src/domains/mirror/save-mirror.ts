@@ -1,4 +1,4 @@
-import { COLLECTIONS, historyTimeOf, isHistory, type Collection } from '@/contracts/mirrored';
+import { COLLECTIONS, isHistory, type Collection } from '@/contracts/mirrored';
 import { joinLines, writeLine } from '@/contracts/stored-lines';
 
 import { openAccountStore } from '../outbox/account-store';
@@ -7,106 +7,96 @@ import { cacheEvicted } from '../outbox/outbox.slice';
 import type { AccountScope } from '../shared/watcher.types';
 import { CURSORS_NAME, storedNameOf, type Inventory } from './mirror-inventory';
 import type { Part, Parts } from './mirror.rules';
+import { storedTextOf } from './stored-part';
 
-// In characters. A browser holds about 5.2 million in all, and Android 6 MB.
-const BUDGET = 3_600_000;
+/** In characters. A browser holds about 5.2 million in all. */
+const BUDGET = { all: 4_400_000, leastHistory: 600_000, mostHistory: 1_500_000 };
 const LARGEST_PART = { calls: 400_000, messages: 150_000 };
-
-/** Null when not even one of its records fits. */
-function newestThatFit(part: Part, room: number): string | null {
-  const records = Object.values(part.records).sort((one, other) => historyTimeOf(other) - historyTimeOf(one));
-  const lines: string[] = [];
-  let size = joinLines([], Number.MAX_SAFE_INTEGER).length;
-  for (const record of records) {
-    const line = writeLine(record);
-    size += line.length + 1;
-    if (size > room)
-      return lines.length > 0 ? joinLines(lines, Math.max(part.from, historyTimeOf(record))) : null;
-    lines.push(line);
-  }
-  return size > room ? null : joinLines(lines, part.from);
-}
-
-const succeeds = (change: Promise<void>): Promise<boolean> =>
-  change.then(
-    () => true,
-    () => false,
-  );
+/** Less room than this is not worth another try. */
+const NO_ROOM = 500;
 
 /** Keeps the device's copy up to date. A collection's cursor is stored only after all of its parts. */
 export function keepMirrorSaved(scope: AccountScope, inventory: Inventory): void {
   const store = openAccountStore(scope);
   let storedCursors = '';
-  let historyRoom = Infinity;
+  let historyRoom = BUDGET.mostHistory;
+  let deviceRefused = false;
 
-  const storedOf = (collection: Collection): string[] =>
-    [...inventory.parts.keys()].filter((name) => name.startsWith(storedNameOf(collection)));
+  const storedOf = (collection: Collection): string[] => {
+    const prefix = storedNameOf(collection);
+    return [...inventory.parts.keys()].filter((name) => name.startsWith(prefix));
+  };
   const sizeOf = (names: string[]): number =>
     names.reduce((sum, name) => sum + (inventory.parts.get(name)?.size ?? 0), 0);
-  const historySize = (): number => sizeOf(COLLECTIONS.filter(isHistory).flatMap(storedOf));
+  const halveHistory = (): void => {
+    historyRoom = Math.min(historyRoom, sizeOf(COLLECTIONS.filter(isHistory).flatMap(storedOf))) / 2;
+  };
+
+  async function succeeds(change: Promise<void>): Promise<boolean> {
+    const [{ status }] = await Promise.allSettled([change]);
+    deviceRefused ||= status === 'rejected';
+    return status === 'fulfilled';
+  }
 
   async function savePart(collection: Collection, name: string, part: Part, room: number): Promise<boolean> {
-    const text = isHistory(collection)
-      ? newestThatFit(part, room)
-      : joinLines(Object.values(part.records).map(writeLine));
-    const size = text?.length ?? 0;
-    const saved = size <= room && (await succeeds(text ? store.write(name, text) : store.remove([name])));
-    if (saved) inventory.parts.set(name, { part, size });
+    if (deviceRefused && !isHistory(collection)) return false;
+    const text = storedTextOf(collection, part, room);
+    const saved = await succeeds(text ? store.write(name, text) : store.remove([name]));
+    if (saved) inventory.parts.set(name, { part, size: text?.length ?? 0 });
     return saved;
   }
 
   async function saveCollection(collection: Collection, parts: Parts, budget: number): Promise<boolean> {
     const gone = storedOf(collection).filter((name) => !parts[name.slice(storedNameOf(collection).length)]);
-    let whole = gone.length === 0 || (await succeeds(store.remove(gone)));
-    if (whole) gone.forEach((name) => inventory.parts.delete(name));
+    let upToDate = gone.length === 0 || (await succeeds(store.remove(gone)));
+    if (upToDate) gone.forEach((name) => inventory.parts.delete(name));
 
     let left = budget;
-    for (const [id, part] of Object.entries(parts).sort(
-      ([, one], [, other]) => other.newestAt - one.newestAt,
-    )) {
+    const newestFirst = Object.entries(parts).sort(([, one], [, other]) => other.newestAt - one.newestAt);
+    for (const [id, part] of newestFirst) {
       const name = storedNameOf(collection, id);
       // No part of history takes more than half of what is left, so the next one gets some too.
-      const room = Math.max(0, isHistory(collection) ? Math.min(LARGEST_PART[collection], left / 2) : left);
+      const room = isHistory(collection)
+        ? Math.min(LARGEST_PART[collection], left / 2)
+        : left - BUDGET.leastHistory;
       const stored = inventory.parts.get(name);
-      const due = stored?.part !== part || (isHistory(collection) && stored.size > room);
-      if (due && !(await savePart(collection, name, part, room))) whole = false;
+      const due = stored?.part !== part || stored.size > Math.max(0, room);
+      if (due && !(await savePart(collection, name, part, room))) upToDate = false;
       left -= sizeOf([name]);
     }
-    return whole;
+    return upToDate;
   }
 
-  async function saveAll(): Promise<boolean> {
+  async function saveAll(): Promise<void> {
     const { mirror } = scope.getState();
-    let left = BUDGET;
-    let whole = true;
+    let left = BUDGET.all;
+    deviceRefused = false;
     for (const collection of COLLECTIONS) {
       const { parts, cursor } = mirror[collection];
-      if (collection === 'calls') left = Math.min(left, historyRoom);
+      if (collection === COLLECTIONS.find(isHistory)) left = Math.min(left, historyRoom);
       // A copy with holes is not stored, or the next start would take it for a whole one.
-      if (cursor !== null) {
-        if (await saveCollection(collection, parts, left)) inventory.cursors.set(collection, cursor);
-        else whole = false;
-      }
+      if (cursor !== null && (await saveCollection(collection, parts, left)))
+        inventory.cursors.set(collection, cursor);
       left -= sizeOf(storedOf(collection));
     }
 
     const cursors = [...inventory.cursors].map(([collection, syncedUpTo]) => ({ collection, syncedUpTo }));
     const text = joinLines(cursors.map(writeLine));
-    if (text !== storedCursors && !(await succeeds(store.write(CURSORS_NAME, text)))) return false;
-    storedCursors = text;
-    return whole;
+    if (text !== storedCursors && (await succeeds(store.write(CURSORS_NAME, text)))) storedCursors = text;
   }
 
   const save = oneAtATime(async () => {
-    while (!(await saveAll()) && historyRoom >= 1 && !scope.signal.aborted) {
-      historyRoom = Math.min(historyRoom, historySize()) / 2;
+    await saveAll();
+    while (deviceRefused && historyRoom > NO_ROOM && !scope.signal.aborted) {
+      halveHistory();
+      await saveAll();
     }
-    historyRoom = Infinity;
+    historyRoom = BUDGET.mostHistory;
   });
 
   scope.onChange((state) => state.mirror, save);
   scope.onAction(cacheEvicted, ({ payload: names }) => {
-    historyRoom = historySize() / 2;
+    halveHistory();
     names.forEach((name) => inventory.parts.delete(name));
     storedCursors = '';
     save();

@@ -5,7 +5,10 @@ import { Failure, FAILURE_REASONS, type FailureReason } from '@/contracts/failur
 const sdkErrorSchema = z.object({
   code: z.string(),
   message: z.string(),
-  details: z.catch(z.optional(z.object({ reason: z.enum(FAILURE_REASONS) })), undefined),
+  details: z.catch(
+    z.optional(z.object({ reason: z.catch(z.enum(FAILURE_REASONS), 'unexpected') })),
+    undefined,
+  ),
 });
 
 const REASON_OF_CODE: Record<string, FailureReason> = {

@@ -47,7 +47,11 @@ function after(plan: QueryPlan, field: string, time: number): QueryPlan {
 const timeFieldOf = (name: Queried): string => (name === 'messages' ? 'sentAt' : 'startedAt');
 
 export const plans = {
-  all: allOf,
+  // Ordered only so that it needs no index beside that of `changed`.
+  all: (identity: Identity, name: Queried): QueryPlan => ({
+    ...allOf(identity, name),
+    newestFirstBy: 'syncedAt',
+  }),
   newest: (identity: Identity, name: Queried, count: number): QueryPlan => ({
     ...allOf(identity, name),
     newestFirstBy: timeFieldOf(name),
