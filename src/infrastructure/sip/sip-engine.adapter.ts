@@ -62,6 +62,10 @@ export function createSipEngine({
         if (opened !== line) return invitation.session.terminate();
         const id = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
         const call = new IncomingCall(id, invitation, { line, webRtc, supply, emit });
+        for (const other of calls.values()) {
+          // The caller whom we failed to transfer rings back.
+          if (other.mayBeDeserted && other.peer.number === call.peer.number) other.finish('transferred');
+        }
         calls.set(id, call);
         call.start();
       },

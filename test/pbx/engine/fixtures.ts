@@ -1,6 +1,8 @@
 import { writeFileSync } from 'node:fs';
 
-import { registrationFor, runEngineOn } from '../../support/engine/engine-phone';
+import { startAudiblePeer } from '../../support/engine/audible-peer';
+import { runEngineOn } from '../../support/engine/engine-phone';
+import { registrationFor } from '../../support/engine/registration';
 import { startDelayProxy } from '../../support/network/delay-proxy';
 import { startRoamingNetwork } from '../../support/network/roaming-network';
 import { expect, test as base } from '../fixtures';
@@ -39,7 +41,15 @@ export const test = base.extend({
     });
   },
 
-  /** The same in a network of its own, which `roaming` changes. */
+  /** An engine registered with a scripted peer, for what Asterisk cannot be made to do. */
+  scripted: async ({ keep, newEngine, newPhone }, use) => {
+    const [phone, peer] = await Promise.all([newEngine(), keep(newPhone().then(startAudiblePeer))]);
+    await phone.register(registrationFor(peer, peer.login));
+    await phone.next({ status: 'connected' });
+    await use({ phone, peer });
+  },
+
+  /** An extension in a network of its own, which `roaming` changes. */
   newRoamingExtension: async ({ asterisk, keep, newExtension }, use) => {
     await use(async ({ delayMs = 0, ...changes } = {}) => {
       const roaming = await keep(startRoamingNetwork());

@@ -58,17 +58,3 @@ export async function runEngineOn(phone) {
     },
   };
 }
-
-export const registrationFor = (
-  { domain, socketUrl },
-  { extension, username = extension, password, name },
-) => ({
-  domain,
-  socketUrl,
-  extension,
-  username,
-  password,
-  displayName: name,
-  deviceId: randomUUID(),
-  iceServers: [],
-});

@@ -15,7 +15,7 @@ export const serverAddress = () =>
     .find(({ family, internal }) => family === 'IPv4' && !internal).address;
 
 /**
- * A second network namespace whose only route leads to this machine. Needs root.
+ * A second network namespace, behind a NAT, whose only route leads to this machine. Needs root.
  * It has no name and goes with its process. This side gains no address, so other Chromiums notice nothing.
  */
 export async function startRoamingNetwork() {
@@ -31,29 +31,39 @@ export async function startRoamingNetwork() {
   const ip = ['ip', '-batch', '-'];
   const [server, link] = [serverAddress(), `roam${pid}`];
 
+  const setTable = (name: string, ...chains: string[]) =>
+    run(
+      [...enter, 'nft', '-f', '-'],
+      `table ip ${name}`,
+      `delete table ip ${name}`,
+      `table ip ${name} {`,
+      ...chains,
+      '}',
+    );
+
   function takeAddress() {
     // RFC 2544 sets 198.18.0.0/15 aside for tests.
-    const address = `198.18.${process.env.TEST_PARALLEL_INDEX ?? 0}.${(count++ % 250) + 1}`;
-    run(ip, `route replace ${address} dev ${link} src ${server}`);
+    const host = `${process.env.TEST_PARALLEL_INDEX ?? 0}.${(count++ % 250) + 1}`;
+    const [own, translated] = [`198.18.${host}`, `198.19.${host}`];
+    run(ip, `route replace ${own} dev ${link}`, `route replace ${translated} via ${own} src ${server}`);
+    setTable(
+      'translate',
+      `chain out { type nat hook postrouting priority 100; oifname wifi snat to ${translated}; }`,
+    );
     run(
       [...enter, ...ip],
       'address flush dev wifi',
-      `address add ${address}/32 dev wifi`,
+      `address add ${own}/32 dev wifi`,
       `route replace ${server} dev wifi`,
     );
   }
 
-  /** Silently drops the packets that match, both ways. With no argument, everything passes again. */
-  function drop(match?: string) {
-    const chain = (hook) =>
-      `chain ${hook} { type filter hook ${hook} priority 0; ${match ? `${match} drop;` : ''} }`;
-    run(
-      [...enter, 'nft', '-f', '-'],
-      'flush ruleset',
-      'table ip roaming {',
-      chain('input'),
-      chain('output'),
-      '}',
+  /** Silently drops the packets that match any of these, both ways. With none, everything passes again. */
+  function drop(...matches: string[]) {
+    const rules = matches.map((match) => `${match} drop;`).join(' ');
+    setTable(
+      'lose',
+      ...['input', 'output'].map((hook) => `chain ${hook} { type filter hook ${hook} priority 0; ${rules} }`),
     );
   }
 

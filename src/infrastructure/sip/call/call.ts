@@ -37,6 +37,7 @@ export abstract class Call implements CallCore {
   leg: Leg;
   isAnswered = false;
   isTransferring = false;
+  mayBeDeserted = false;
   private readonly recovery: Recovery = new Recovery(this, this.hold, (life) =>
     this.isAnswered ? rescue(this, life) : this.resumeRinging(life),
   );
@@ -59,7 +60,10 @@ export abstract class Call implements CallCore {
         this.isAnswered &&
         !(this.hold.isOn || this.isTransferring || this.recovery.isUnderWay || this.successor),
       arrived: () => this.mediaArrived(),
-      disconnected: () => this.successor ?? this.recovery.mediaLost(),
+      disconnected: () => {
+        if (this.mayBeDeserted) this.finish('transferred');
+        else if (!this.successor) this.recovery.mediaLost();
+      },
     });
   }
 
@@ -169,7 +173,6 @@ export abstract class Call implements CallCore {
   private beginSuccessor(media: MediaPath) {
     this.successor?.life.end();
     this.successor = new Leg(this.life.child(), this.line, media);
-    this.successor.negotiation.holding = this.leg.negotiation.holding;
     media.setAudio(this.microphone, !this.hold.isOn);
     return this.successor;
   }

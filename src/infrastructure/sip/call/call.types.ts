@@ -37,6 +37,8 @@ export interface CallCore {
   readonly isAnswered: boolean;
   /** From our REFER until its outcome. */
   isTransferring: boolean;
+  /** Just after a transfer has failed at its target. Asterisk has by then taken the caller away, and sends no BYE. */
+  mayBeDeserted: boolean;
   tell(news: CallNews): void;
   identify(peer: Party): void;
   /** Brings the microphone and the far end's sound in line with mute and hold. */

@@ -35,17 +35,19 @@ export class Hold {
   }
 
   private async ask() {
-    const { call, wanted } = this;
-    if (this.isPaused || this.asking?.ended === false || wanted === this.agreed) return;
+    const { call, wanted, agreed } = this;
+    // A new leg is held in a second step: one that begins on hold stays one-way on Asterisk.
+    const isSettled = wanted === agreed && wanted === call.leg.negotiation.holding;
+    if (isSettled || this.isPaused || this.asking?.ended === false) return;
     const asking = (this.asking = call.leg.life.child());
     call.leg.negotiation.holding = wanted;
     const accepted = isSuccess(await asking.during(call.leg.reinvite(asking)));
     asking.end();
 
     if (accepted) this.agreed = wanted;
-    else this.wanted = call.leg.negotiation.holding = this.agreed;
+    else this.wanted = call.leg.negotiation.holding = agreed;
     call.applyAudio();
-    call.tell(accepted ? { type: 'hold', held: wanted } : { type: 'holdRefused' });
+    if (wanted !== agreed) call.tell(accepted ? { type: 'hold', held: wanted } : { type: 'holdRefused' });
     void this.ask();
   }
 }

@@ -4,9 +4,10 @@ import type { Invitation } from '../line/line';
 import { readReference } from '../wire/headers';
 import { readCaller } from '../wire/parties';
 import { isEncrypted } from '../wire/sdp';
-import { STATUS } from '../wire/statuses';
+import { isSuccess, STATUS } from '../wire/statuses';
 import { Call } from './call';
 import type { CallSurroundings } from './call.types';
+import { KEY_HEADERS } from './keys';
 
 export class IncomingCall extends Call {
   private isTaken = false;
@@ -40,15 +41,25 @@ export class IncomingCall extends Call {
     this.finish(this.isAnswered ? 'hung_up' : 'declined');
   }
 
-  /** A CANCEL may have gone to the old socket, so ask whether the caller is still there (RFC 3311 §5.1). */
+  /** A CANCEL may have gone to the old socket, so ask whether the caller is still there. */
   protected async resumeRinging(life: Lifetime): Promise<void> {
     if (!this.isTaken) {
       this.leg.negotiation.useMedia(this.supply.create());
       this.gatherAhead();
     }
+    if (await life.during(this.hasCallerLeft())) this.finish('caller_hung_up');
+  }
+
+  private async hasCallerLeft() {
     const { session } = this.invitation;
-    const asked = sendInDialog(session, 'UPDATE', { extraHeaders: [`Contact: ${session.contact}`] });
-    if ((await life.during(asked)).status === STATUS.noSuchCall) this.finish('caller_hung_up');
+    // RFC 3311 §5.1. It also tells the phone system which socket now reaches us.
+    const { status } = await sendInDialog(session, 'UPDATE', {
+      extraHeaders: [`Contact: ${session.contact}`],
+    });
+    if (!isSuccess(status)) return status === STATUS.noSuchCall;
+    // Asterisk keeps the dialog of a call that it failed to cancel. Only an empty key press shows that nobody is there.
+    const { response } = await sendInDialog(session, 'INFO', { extraHeaders: KEY_HEADERS });
+    return response?.reason_phrase === 'Unhandled by dialog usages';
   }
 
   private gatherAhead() {

@@ -1,6 +1,8 @@
 import { sendInDialog } from '../jssip-internals';
 import type { CallCore } from './call.types';
 
+export const KEY_HEADERS = ['Content-Type: application/dtmf-relay'];
+
 const TONE_MS = 100;
 const GAP_MS = 70;
 const PAUSE_MS = 2000;
@@ -30,8 +32,7 @@ export class Keys {
 
   private send(key: string) {
     const { session } = this.call.leg;
-    const extraHeaders = ['Content-Type: application/dtmf-relay'];
     const body = `Signal=${key}\r\nDuration=${TONE_MS}\r\n`;
-    return session && sendInDialog(session, 'INFO', { extraHeaders, body });
+    return session && sendInDialog(session, 'INFO', { extraHeaders: KEY_HEADERS, body });
   }
 }

@@ -126,12 +126,11 @@ export class Leg {
     };
     session.on('reinvite', identify);
     session.on('update', identify);
-    session.on('replaces', ({ request, accept }) =>
-      accept((next: RTCSession) =>
-        // JsSIP has yet to finish setting the new session up.
-        queueMicrotask(() => this.listener?.replaced({ session: next, request })),
-      ),
-    );
+    session.on('replaces', ({ request, accept }) => {
+      let next = null as RTCSession | null;
+      accept((made: RTCSession) => (next = made));
+      if (next) this.listener?.replaced({ session: next, request });
+    });
     // As caller, we tell only after our ACK, so that nothing we send next overtakes it.
     session.on(session.direction === 'incoming' ? 'accepted' : 'confirmed', () => this.listener?.answered());
     session.on('ended', (event) => this.end(reasonOfEnd(session, event)));

@@ -54,7 +54,8 @@ export async function watchMedia(call: CallCore, listener: MediaListener): Promi
 
     wasConnected ||= media.state === 'connected';
     if (!call.isAnswered || call.isTransferring) continue;
-    if (wasConnected && !arrived && /disconnected|failed/.test(media.state)) listener.disconnected();
+    const isLost = wasConnected && !arrived && /disconnected|failed/.test(media.state);
+    if (isLost || (!wasConnected && media.foundNoRoute)) listener.disconnected();
     else if (media.state === 'failed') call.finish('media_failed');
   }
 }

@@ -12,7 +12,7 @@ const CONNECT_WITHIN_MS = 3000;
 const CONNECT_POLL_MS = 50;
 const BETWEEN_ROUNDS_MS = 250;
 
-/** Just after a change of network, a peer connection can still be bound to the old address and find nothing. */
+/** Tries until the new network gives a candidate. */
 export async function gatherAfresh(call: CallCore, life: Lifetime): Promise<MediaPath> {
   for (;;) {
     const media = call.supply.create();

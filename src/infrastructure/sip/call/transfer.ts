@@ -9,6 +9,7 @@ import type { CallCore } from './call.types';
 
 /** The target may ring for a while before the outcome is known. */
 const OUTCOME_WITHIN_MS = 2 * MINUTE_MS;
+const DESERTION_SHOWS_WITHIN_MS = 12 * SECOND_MS;
 
 /** RFC 5589 §6: blind, to a number. §7: attended, to the far end of another call. */
 export async function transfer(call: CallCore, target: string | CallCore | undefined): Promise<void> {
@@ -28,7 +29,12 @@ export async function transfer(call: CallCore, target: string | CallCore | undef
     call.leg.session?.refer(address, {
       eventHandlers: {
         accepted: () => resolve(STATUS.ok),
-        failed: (event: { status_line: { status_code: number } }) => resolve(event.status_line.status_code),
+        failed: ({ status_line }: { status_line: { status_code: number } }) => {
+          call.mayBeDeserted = true;
+          call.life.after(DESERTION_SHOWS_WITHIN_MS, () => (call.mayBeDeserted = false));
+          // Asterisk says 503 for a target that is not registered.
+          resolve(status_line.status_code === 503 ? STATUS.unavailable : status_line.status_code);
+        },
         requestFailed: ({ response }: { response: IncomingResponse | null }) =>
           // Here a 603 declines the transfer itself; nobody is busy.
           resolve(response?.status_code === 603 ? STATUS.forbidden : (response?.status_code ?? STATUS.none)),

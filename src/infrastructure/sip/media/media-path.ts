@@ -2,7 +2,7 @@ import type { SdpType } from '../jssip-internals';
 import { Lifetime } from '../lifetime';
 import type { WebRtc } from '../platform.types';
 import { isHolding } from '../wire/sdp';
-import { gatheredDescription, type IceServers } from './ice-gathering';
+import { gatheredDescription, hasCandidate, type IceServers } from './ice-gathering';
 import { type MediaStats, NO_STATS, summarize } from './media-stats';
 
 /** One peer connection, made on first use. It negotiates without the microphone, which joins when it is open. */
@@ -23,6 +23,12 @@ export class MediaPath {
 
   get state(): RTCPeerConnectionState {
     return this.made?.connectionState ?? 'new';
+  }
+
+  /** Just after a change of network, a peer connection can still be bound to the old address and find nothing. */
+  get foundNoRoute(): boolean {
+    const sdp = this.made?.localDescription?.sdp;
+    return sdp !== undefined && this.made?.iceGatheringState === 'complete' && !hasCandidate(sdp);
   }
 
   get isHeldByPeer(): boolean {
@@ -47,7 +53,8 @@ export class MediaPath {
     // A later offer is applied only with its answer, so a refusal leaves nothing to roll back.
     if (connection.remoteDescription) return (await connection.createOffer()).sdp ?? '';
     if (!this.audio) this.use(connection.addTransceiver('audio', { direction: 'sendrecv' }));
-    return (this.firstOffer ??= connection.createOffer().then((offer) => this.apply(offer)));
+    await (this.firstOffer ??= connection.createOffer().then((offer) => this.apply(offer)));
+    return connection.localDescription?.sdp ?? '';
   }
 
   async accept(type: SdpType, sdp: string): Promise<void> {

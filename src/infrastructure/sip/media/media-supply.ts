@@ -34,10 +34,12 @@ export class MediaSupply {
   }
 
   take(): MediaPath {
-    const path = this.spare ?? this.create();
+    const { spare } = this;
     clearTimeout(this.expiry);
     this.spare = null;
-    return path;
+    if (spare && !spare.foundNoRoute) return spare;
+    spare?.close();
+    return this.create();
   }
 
   create(): MediaPath {
