@@ -19,7 +19,7 @@ const SCREENS = {
 };
 const button = (name) => screen.getByRole('button', { name });
 const press = (name, role = 'button') =>
-  act(async () => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
+  act(async () => void fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
 const type = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
