@@ -41,6 +41,8 @@ export async function startAsterisk() {
     /** Text added to pjsip.conf, and to the shipped dialplan. */
     pjsip: '',
     dialplan: '',
+    /** Whole files, by name, that take the place of the usual ones. */
+    files: {} as Record<string, string>,
   };
   let settings = usual;
 
@@ -49,6 +51,7 @@ export async function startAsterisk() {
     writeFiles(folder, {
       ...companyFiles({ folder, sipPort, ...settings }),
       ...renderAsteriskFiles({ values, extensions: settings.extensions }),
+      ...settings.files,
     });
   }
 
