@@ -114,6 +114,30 @@ test('unread chats are counted, filtered and searched, and open at a rule under 
   expect(screen.getByText('Nothing unread')).toBeOnTheScreen();
 });
 
+test('older messages are fetched page by page, and their absence is explained offline', async () => {
+  const history = Array.from({ length: 1050 }, (_, at) => from(bruno, `Line ${at}`, noon + at));
+  const { server, device } = await openPeople(
+    'Conversation',
+    (ports) => {
+      ports.server.put('messages', history);
+      ports.server.put('receipts', {
+        id: conversationId,
+        deliveredUpTo: noon + DAY_MS,
+        readUpTo: noon + DAY_MS,
+      });
+    },
+    { peerId: bruno.id },
+  );
+  await happen(() => device.setOnline(false));
+  expect(screen.getByText('Older messages load when you are online.')).toBeOnTheScreen();
+  await happen(() => device.setOnline(true));
+
+  jest.spyOn(server.sync, 'loadOlder').mockRejectedValueOnce(new Error('lost'));
+  await press('Older messages');
+  await press('Older messages did not load. Try again');
+  expect(screen.queryByRole('button', { name: /^Older messages/ })).toBeNull();
+});
+
 test('a message that arrives under the call screen is not read until it can be seen', async () => {
   const { server, engine } = await openConversation();
   await happen(() => engine.incoming());
