@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import * as z from 'zod/mini';
 
 import { toE164 } from '@/contracts/dialling';
@@ -20,7 +22,7 @@ const sipUsernameField = z.string().check(z.regex(/^[\w.+@!~*'-]{1,64}$/));
 const unwrapped = (cell = ''): string => cell.trim().replace(/^="(.*)"$/, '$1');
 
 export function tidyText(cell?: string): string {
-  return unwrapped(cell)
+  return stripVTControlCharacters(unwrapped(cell))
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

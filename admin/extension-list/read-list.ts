@@ -53,7 +53,8 @@ export function parseExtensionList(text: string, region: string): ExtensionEntry
 
   eachRow(text.replace(/^\ufeff+/, '').replace(/\r+\n?/g, '\n'), (cells, line, badQuotes) => {
     const fault = (cause: string): void => void faults.push(`Line ${line}: ${cause}.`);
-    const result = header && readEntry(header.cellsOf(cells), region);
+    const ours = header?.cellsOf(cells);
+    const result = ours && readEntry(ours, region);
     // Lists that were pasted together bring their header again.
     const nextHeader = result && 'entry' in result ? null : readHeader(cells);
     if (nextHeader?.repeated) fault(`there are two columns named "${nextHeader.repeated}"`);
@@ -65,6 +66,8 @@ export function parseExtensionList(text: string, region: string): ExtensionEntry
     }
     if (badQuotes) return fault('a quotation mark is not closed, or not doubled inside its cell');
     if (header?.isOverrunBy(cells)) return fault('it has more cells than the header (is a quote missing?)');
+    // A remark in a column of the company's own is no person.
+    if (!Object.values(ours).some((cell) => cell?.trim())) return;
     if ('causes' in result) return fault(result.causes.join('; '));
 
     const { extension } = result.entry;

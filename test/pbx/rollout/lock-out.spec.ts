@@ -28,6 +28,7 @@ const test = base.extend({
   },
 });
 
+const storedOn = async (phone) => JSON.stringify(await phone.context.storageState({ indexedDB: true }));
 const rowFor = (phone, name) => phone.button(new RegExp(`^${name}`));
 
 async function openClients(phone) {
@@ -51,13 +52,13 @@ async function settleIn(phone, colleague) {
   await phone.button('Send').click();
   await colleague.openTab('Chat');
   await expect(rowFor(colleague, phone.name)).toContainText(MESSAGE);
+  await expect.poll(() => storedOn(phone)).toContain(CLIENT);
 }
 
 async function expectWiped(phone, asterisk) {
   await expect(phone.page.getByText('Your administrator removed this phone')).toBeVisible();
   await expect(phone.button('Scan QR')).toBeVisible();
-  const stored = async () => JSON.stringify(await phone.context.storageState({ indexedDB: true }));
-  await expect.poll(stored).not.toMatch(new RegExp([phone.uid, CLIENT, MESSAGE].join('|')));
+  await expect.poll(() => storedOn(phone)).not.toMatch(new RegExp([phone.uid, CLIENT, MESSAGE].join('|')));
   await expect.poll(() => asterisk.cli('pjsip show contacts')).not.toContain(` ${phone.extension}/`);
 }
 

@@ -92,7 +92,8 @@ test("FreePBX's web password and internal caller ID are never taken, also where 
 test('lists that people edit and paste together are read', () => {
   const entries = parse(
     'sep=;',
-    'Ext.;Name;Surname;E-Mail Address;',
+    'Ext.;Name;Surname;E-Mail Address;Remarks;',
+    ';;;;checked in May',
     '# Sales',
     `="021";Ana;Ruiz;Ana Ruiz <ana@example.com>`,
     `'022;"Jo\nAnne";Anne`,
