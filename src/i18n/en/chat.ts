@@ -1,7 +1,7 @@
 import { LIMITS } from '@/contracts/limits';
 
 export const chat = {
-  subtitle: 'Messages with your colleagues',
+  subtitle: 'Write to colleagues',
   newChat: 'New chat',
   newChatHint: 'Choose a colleague',
   search: 'Search chats',
@@ -10,7 +10,7 @@ export const chat = {
   unread: 'Unread',
   unreadCount: (count: number): string => `${count} unread`,
   empty: 'Start a chat with a colleague',
-  emptyHint: 'Messages that you write offline go out when you are back.',
+  emptyHint: 'It works offline too: messages go out as soon as there is a connection.',
   allRead: 'Nothing unread',
   allReadHint: 'New messages show here.',
   nothingChosen: 'Choose a chat',

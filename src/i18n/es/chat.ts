@@ -3,7 +3,7 @@ import { LIMITS } from '@/contracts/limits';
 import type { chat as english } from '../en/chat';
 
 export const chat: typeof english = {
-  subtitle: 'Mensajes con tus colegas',
+  subtitle: 'Escribe a tus colegas',
   newChat: 'Nuevo chat',
   newChatHint: 'Elige a un colega',
   search: 'Buscar chats',

@@ -68,17 +68,17 @@ test('a new desktop shows a long chat beside the list, scrolls back to its start
   company,
 }) => {
   const [ada, bruno] = company.people;
-  const bodies = Array.from({ length: 30 }, (_, index) => `Line ${index}.`);
+  const bodies = Array.from({ length: 70 }, (_, index) => `Line ${index}.`);
   await seedMessages([ada.uid, bruno.uid], bodies, { lastAt: Date.now() - DAY_MS, everyMs: 60 * MINUTE_MS });
   const desk = await signedIn(ada, { viewport: { width: 1200, height: 800 } });
   await desk.openTab('Chat');
   await desk.button('New chat').click();
   await chatWith(desk, bruno).click();
-  await expect(chatWith(desk, bruno)).toContainText('Line 29.');
-  await expect(bubble(desk, 'Line 29.')).toBeInViewport();
+  await expect(chatWith(desk, bruno)).toContainText('Line 69.');
+  await expect(bubble(desk, 'Line 69.')).toBeInViewport();
   await desk.expectAccessible();
 
-  await bubble(desk, 'Line 29.').hover();
+  await bubble(desk, 'Line 69.').hover();
   await expect(async () => {
     await desk.page.mouse.wheel(0, -20_000);
     await expect(bubble(desk, 'Line 0.')).toBeInViewport({ timeout: 500 });
@@ -91,5 +91,5 @@ test('a new desktop shows a long chat beside the list, scrolls back to its start
   await desk.restart();
   await desk.openTab('Chat');
   await chatWith(desk, bruno).click();
-  await expect(bubble(desk, 'Line 29.')).toBeInViewport();
+  await expect(bubble(desk, 'Line 69.')).toBeInViewport();
 });

@@ -25,10 +25,11 @@ interface PeopleListProps<Item> {
   header?: ReactElement | null;
 }
 
-const idOf = (item: { id: string }): string => item.id;
-
-/** A searched list of any length. A new query starts at the top. */
-export function PeopleList<Item extends { id: string }>({
+/**
+ * A searched list of any length. A new query starts at the top. Rows are keyed by place: FlashList never
+ * reorders them in the page, so with ids a search would scramble the order for keyboards and screen readers.
+ */
+export function PeopleList<Item>({
   items,
   query,
   initialOf,
@@ -53,7 +54,6 @@ export function PeopleList<Item extends { id: string }>({
     <FlashList
       ref={list}
       data={items}
-      keyExtractor={idOf}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={STAYS_PUT}
       keyboardShouldPersistTaps="handled"

@@ -55,12 +55,10 @@ export function ChatList({ query, unreadOnly, openId, onOpen }: ChatListProps): 
     );
   }
 
-  const shown = chats
-    .filter(
-      ({ peerId, unread }) =>
-        (query === '' || found.has(peerId)) && (!unreadOnly || unread > 0 || peerId === openId),
-    )
-    .map((chat) => ({ ...chat, id: chat.peerId }));
+  const shown = chats.filter(
+    ({ peerId, unread }) =>
+      (query === '' || found.has(peerId)) && (!unreadOnly || unread > 0 || peerId === openId),
+  );
   if (shown.length === 0 && query === '') {
     return <EmptyState icon="checkmark-done-outline" title={words.allRead} hint={words.allReadHint} />;
   }

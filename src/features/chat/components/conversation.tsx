@@ -15,7 +15,8 @@ import { useText } from '@/src/i18n/use-text.hook';
 
 import { usePeer } from '../hooks/use-peer.hook';
 import { Composer } from './composer';
-import { Messages, type MessageList } from './messages';
+import type { MessageListRef } from './message-list';
+import { Messages } from './messages';
 
 export function Conversation({ peerId, onBack }: { peerId: string; onBack?(): void }): ReactNode {
   const { common, chat, contacts } = useText();
@@ -26,7 +27,7 @@ export function Conversation({ peerId, onBack }: { peerId: string; onBack?(): vo
   const { name, extension } = peer;
   const presence = useAppSelector((state) => selectPresence(state, peerId)?.state);
   const covered = useAppSelector(selectCallScreenShown);
-  const listRef = useRef<MessageList>(null);
+  const listRef = useRef<MessageListRef>(null);
   // Opening finds the first unread message, where the list then starts.
   const [opened, setOpened] = useState(false);
 

@@ -4,8 +4,7 @@ import type { Theme } from '@/constants/theme';
 
 export const messageStyles = ({ colors, space, radius, size }: Theme) =>
   StyleSheet.create({
-    fill: { flex: 1 },
-    list: { paddingBottom: space.sm },
+    list: { flex: 1, paddingBottom: space.xs },
     toNewest: { position: 'absolute', right: space.md, bottom: space.sm },
     older: {
       minHeight: size.touch,
@@ -20,7 +19,8 @@ export const messageStyles = ({ colors, space, radius, size }: Theme) =>
       justifyContent: 'center',
       gap: space.sm,
       paddingHorizontal: space.md,
-      paddingTop: space.md,
+      paddingTop: space.row,
+      paddingBottom: space.sm,
     },
     day: {
       paddingHorizontal: space.row,
@@ -30,9 +30,9 @@ export const messageStyles = ({ colors, space, radius, size }: Theme) =>
     },
     rule: { flex: 1, height: 1, backgroundColor: colors.text.brand },
 
-    row: { alignItems: 'flex-start', paddingHorizontal: space.md, paddingTop: space.xs },
+    row: { alignItems: 'flex-start', paddingHorizontal: space.md, paddingBottom: space.xs },
     ownRow: { alignItems: 'flex-end' },
-    newTurn: { paddingTop: space.row },
+    newTurn: { paddingTop: space.sm },
     bubble: {
       maxWidth: '75%',
       paddingHorizontal: space.row,

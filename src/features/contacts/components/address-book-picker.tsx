@@ -22,8 +22,13 @@ interface AddressBookPickerProps {
   onChange(chosen: ReadonlySet<string>): void;
 }
 
+const nameOf = ({ name, company }: AddressBookEntry): string => name || (company ?? '');
 const numbersOf = (entry: AddressBookEntry): string[] => entry.phones.map((phone) => phone.number);
-const entrySearch = createSearch<AddressBookEntry>((entry) => ({ ...entry, numbers: numbersOf(entry) }));
+const entrySearch = createSearch<AddressBookEntry>((entry) => ({
+  ...entry,
+  name: nameOf(entry),
+  numbers: numbersOf(entry),
+}));
 
 export function AddressBookPicker({ entries, chosen, onChange }: AddressBookPickerProps): ReactNode {
   const styles = useStyles(contactsStyles);
@@ -64,8 +69,8 @@ export function AddressBookPicker({ entries, chosen, onChange }: AddressBookPick
           <ListRow
             role="checkbox"
             aria-checked={chosen.has(entry.id)}
-            leading={<Avatar name={entry.name || entry.company} />}
-            title={entry.name || entry.company || words.unnamed}
+            leading={<Avatar name={nameOf(entry)} />}
+            title={nameOf(entry) || words.unnamed}
             detail={numbersOf(entry).join(' · ') || words.reasons.noValidPhone}
             trailing={<ChoiceMark chosen={chosen.has(entry.id)} />}
             onPress={() => choose([entry], !chosen.has(entry.id))}

@@ -28,7 +28,7 @@ export function ImportOutcome({ report, onDone }: { report: ImportReport; onDone
       <FlashList
         data={skipped}
         ListHeaderComponent={
-          <View style={styles.listTop}>
+          <View style={styles.outcome}>
             <Banner fill={added > 0 ? 'green' : 'brand'} message={words.added(added)} />
             {merged > 0 && <Badge icon="git-merge-outline" label={words.merged(merged)} />}
             {skipped.length > 0 && (

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner/banner';
-import { Button } from '@/components/ui/button/button';
+import { Badge } from '@/components/ui/badge/badge';
 import { useDialogs } from '@/components/ui/dialog/dialog-host';
 import { IconButton } from '@/components/ui/icon-button/icon-button';
 import { classifyDialled } from '@/contracts/dialling';
@@ -49,43 +48,44 @@ function PhoneField({ control, clientId, index, onNext, onRemove }: PhoneFieldPr
   };
 
   return (
-    <>
-      <View>
-        <ClientField
-          control={control}
-          name={`phones.${index}.number`}
-          label={words.phone(index + 1)}
-          icon="call-outline"
-          inputMode="tel"
-          onNext={onNext}
-          trailing={
-            onRemove && (
-              <IconButton
-                icon="remove-circle-outline"
-                tone="muted"
-                label={words.removePhone(index + 1)}
-                onPress={onRemove}
-              />
-            )
-          }
-        />
-        <SmallAction
-          icon="pricetag-outline"
-          label={label.value}
-          aria-label={words.labelOf(label.value)}
-          onPress={chooseLabel}
-          style={styles.phoneLabel}
-        />
-      </View>
+    <View style={styles.phone}>
+      <ClientField
+        control={control}
+        name={`phones.${index}.number`}
+        label={words.phone(index + 1)}
+        icon="call-outline"
+        inputMode="tel"
+        onNext={onNext}
+        trailing={
+          onRemove && (
+            <IconButton
+              icon="remove-circle-outline"
+              tone="muted"
+              label={words.removePhone(index + 1)}
+              onPress={onRemove}
+            />
+          )
+        }
+      />
+      <SmallAction
+        icon="pricetag-outline"
+        label={label.value}
+        aria-label={words.labelOf(label.value)}
+        onPress={chooseLabel}
+        style={styles.phoneLabel}
+      />
       {/* Once saved, a new client would be found as its own duplicate while the form closes. */}
       {holder && !isSubmitting && !isSubmitSuccessful && (
-        <Banner fill="amber" message={words.duplicate(holder.name)} />
+        <View role="alert" aria-live="polite">
+          <Badge icon="warning" accent="amber" label={words.duplicate(holder.name)} />
+        </View>
       )}
-    </>
+    </View>
   );
 }
 
 export function PhoneFields(props: PhoneFieldsProps): ReactNode {
+  const styles = useStyles(contactsStyles);
   const words = useText().contacts.form;
   const { fields, append, remove } = useFieldArray({ control: props.control, name: 'phones' });
   const phones = useWatch({ control: props.control, name: 'phones' });
@@ -104,9 +104,9 @@ export function PhoneFields(props: PhoneFieldsProps): ReactNode {
         />
       ))}
       {fields.length < LIMITS.phonesPerClient && (
-        <Button
-          look="outline"
-          icon="add"
+        <SmallAction
+          style={styles.addPhone}
+          icon="add-circle-outline"
           label={words.addPhone}
           onPress={() =>
             append(

@@ -1,10 +1,13 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { Avatar } from '@/components/ui/avatar/avatar';
 import { Banner } from '@/components/ui/banner/banner';
-import { ButtonPair } from '@/components/ui/button-pair/button-pair';
+import { Button } from '@/components/ui/button/button';
 import { FormPanel } from '@/components/ui/form-panel/form-panel';
 import type { StackRoutes } from '@/constants/routes';
+import { useStyles } from '@/hooks/use-styles.hook';
 import { selectClients } from '@/src/domains/mirror/mirror.selectors';
 import { UnsentNotice } from '@/src/domains/outbox/components/unsent-notice';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
@@ -12,10 +15,12 @@ import { useText } from '@/src/i18n/use-text.hook';
 
 import { ClientField } from '../components/client-field';
 import { PhoneFields } from '../components/phone-fields';
+import { contactsStyles } from '../contacts.styles';
 import { useClientActions } from '../hooks/use-client-actions.hook';
 import { useClientForm } from '../hooks/use-client-form.hook';
 
 export function ClientScreen(): ReactNode {
+  const styles = useStyles(contactsStyles);
   const { common, contacts: words } = useText();
   const navigation = useNavigation();
   const { clientId, number = '' } = useRoute<RouteProp<StackRoutes, 'Client'>>().params ?? {};
@@ -40,16 +45,17 @@ export function ClientScreen(): ReactNode {
       {!!clientId && <UnsentNotice recordId={clientId} />}
       {!!clientId && !client && !deleting && <Banner fill="amber" message={words.clientGoneWhileEditing} />}
       {client && (
-        <ButtonPair
-          secondary={{ label: common.delete, icon: 'trash-outline', accent: 'red', onPress: deleteAndLeave }}
-          primary={{
-            label: common.call,
-            icon: 'call',
-            accent: 'green',
-            disabled: !canCall,
-            onPress: () => call(client),
-          }}
-        />
+        <View style={styles.row}>
+          <Avatar name={client.name} />
+          <Button
+            label={common.call}
+            icon="call"
+            accent="green"
+            disabled={!canCall}
+            onPress={() => call(client)}
+            style={styles.grow}
+          />
+        </View>
       )}
       <ClientField
         control={control}
@@ -86,6 +92,15 @@ export function ClientScreen(): ReactNode {
         multiline
         autoCorrect
       />
+      {client && (
+        <Button
+          label={common.delete}
+          icon="trash-outline"
+          look="outline"
+          accent="red"
+          onPress={deleteAndLeave}
+        />
+      )}
     </FormPanel>
   );
 }
