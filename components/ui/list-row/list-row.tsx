@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useStyles } from '@/hooks/use-styles.hook';
 
 import { AppText } from '../app-text/app-text';
+import { SwipingContext } from '../swipe-row/swiping.context';
 import { Touchable } from '../touchable/touchable';
 import { listRowStyles } from './list-row.styles';
 import type { ListRowProps } from './list-row.types';
@@ -22,9 +23,10 @@ export function ListRow({
   ...touchable
 }: ListRowProps): ReactNode {
   const styles = useStyles(listRowStyles);
+  const swiping = use(SwipingContext);
   return (
     <View style={[styles.row, current && styles.current]}>
-      <Touchable {...touchable} style={styles.target}>
+      <Touchable {...touchable} onPress={swiping ? undefined : touchable.onPress} style={styles.target}>
         {leading}
         <View style={styles.words}>
           <View style={styles.line}>

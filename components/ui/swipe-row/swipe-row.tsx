@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -9,19 +9,24 @@ import { AppText } from '../app-text/app-text';
 import { Icon } from '../icon/icon';
 import { swipeRowStyles } from './swipe-row.styles';
 import type { SwipeRowProps } from './swipe-row.types';
+import { SwipingContext } from './swiping.context';
 
 export function SwipeRow({ action, children }: SwipeRowProps): ReactNode {
   const styles = useStyles(swipeRowStyles);
   const backgroundColor = useTheme().colors.fill[action.fill];
   const row = useRef<SwipeableMethods>(null);
+  const [swiping, setSwiping] = useState(false);
 
   return (
     <Swipeable
       ref={row}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={() => {
         // Lists reuse their rows, so none may stay open.
         row.current?.reset();
+        setSwiping(false);
         action.run();
       }}
       renderRightActions={() => (
@@ -33,7 +38,7 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactNode {
         </View>
       )}
     >
-      {children}
+      <SwipingContext value={swiping}>{children}</SwipingContext>
     </Swipeable>
   );
 }

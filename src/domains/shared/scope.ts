@@ -11,10 +11,12 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 export function openScope(store: AppStore, ports: Ports): { scope: Scope; close: Unsubscribe } {
   const controller = new AbortController();
   const { signal } = controller;
+  const cleanUps: Unsubscribe[] = [];
+  signal.addEventListener('abort', () => cleanUps.forEach((cleanUp) => cleanUp()));
 
   const keep: Scope['keep'] = (cleanUp) => {
     if (signal.aborted) cleanUp();
-    else signal.addEventListener('abort', () => cleanUp());
+    else cleanUps.push(cleanUp);
   };
 
   const scope: Scope = {
@@ -37,7 +39,7 @@ export function openScope(store: AppStore, ports: Ports): { scope: Scope; close:
       if (!signal.aborted) listener(current, undefined);
     },
     onAction(creator, listener) {
-      const request = addListener({ matcher: creator.match, effect: (action) => listener(action) });
+      const request = addListener({ matcher: creator.match, effect: (action) => void listener(action) });
       // The listener middleware answers this action with its unsubscribe function.
       keep(store.dispatch(request) as unknown as Unsubscribe);
     },

@@ -17,7 +17,7 @@ jest.mock('@/src/features/onboarding/components/agreement/agreement', () => ({
   },
 }));
 
-const patiently = { timeout: 60_000 };
+const patiently = { timeout: 15_000 };
 const see = (text: string | RegExp) => screen.findByText(text, {}, patiently);
 const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
 async function press(name: string | RegExp, role = 'button') {
