@@ -4,6 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="light dark" />
+    <!-- After a failed request the Firestore SDK would load an image from google.com, to test the network. -->
+    <meta http-equiv="Content-Security-Policy" content="img-src 'self' data: blob:" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.json" />
     <style>

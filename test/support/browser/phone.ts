@@ -25,6 +25,11 @@ export async function openPhone({ browser, network, tone, filmFile }, options: B
       faults.push(`Outside request: ${href}`);
   };
   context.on('request', checkDestination);
+  // One that the page's own policy blocks is announced too, but never leaves the browser.
+  context.on('requestfailed', (request) => {
+    const at = faults.indexOf(`Outside request: ${request.url()}`);
+    if (at >= 0 && request.failure()?.errorText === 'csp') faults.splice(at, 1);
+  });
   context.on('page', (opened) => opened.on('websocket', checkDestination));
   context.on('weberror', (uncaught) =>
     faults.push(`Uncaught: ${uncaught.error().stack || uncaught.error()}`),
