@@ -47,8 +47,9 @@ function showService(notification) {
   void task.then(() => (service.taskRuns = false));
 }
 
-// It is not linked on iOS.
 if (isAndroid) {
+  for (const kind of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+    nativeModules[`RNC${kind}Picker`] ??= {};
   nativeModules.NotifeeApiModule = {
     ...spies('addListener removeListeners'),
     getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
