@@ -20,9 +20,11 @@ jest.useFakeTimers();
 configure({ asyncUtilTimeout: 4000 });
 
 const peer = createScriptedPeer((hasCome) => waitFor(() => expect(hasCome()).toBe(true)));
+const sockets = [];
 globalThis.WebSocket = class {
   receive = peer.connect((data) => setTimeout(() => this.onmessage?.({ data })));
   constructor() {
+    sockets.push(this);
     setTimeout(() => this.onopen());
   }
   send = (text: string) => this.receive(text);
@@ -105,9 +107,21 @@ async function answerFromNotification() {
   await until(() => [nativeMedia.microphones.size, phone.callSession], [0, false]);
 }
 
+/** A suspended app's socket dies without a word. */
+async function returnAfterSuspension() {
+  const registrations = () => peer.seen({ method: 'REGISTER' }).length;
+  const before = registrations();
+  await act(async () => moveApp('background'));
+  sockets.at(-1).send = () => undefined;
+  await act(async () => moveApp('active'));
+  await until(registrations, before + 1);
+  await screen.findByText('Connected');
+}
+
 test('the app goes from License to a call each way on its native adapters', async () => {
   render(<Root store={runtime.store} />);
   await setUp();
   await placeCall();
   await answerFromNotification();
+  await returnAfterSuspension();
 }, 300_000);

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { logins } from '@/dev/logins.json';
 
 import { buildRelease, RELEASE_SETTINGS, ROOT } from './build-release';
+import { KNOWN_HOSTS } from './known-hosts';
 
 const out = mkdtempSync(join(tmpdir(), 'longcord-release-'));
 afterAll(() => rmSync(out, { recursive: true }));
@@ -57,6 +58,16 @@ describe('the release', () => {
     expect(sources).toContain(`/src/infrastructure/notices/${own}`);
     expect(sources.filter((source) => foreign.test(source))).toEqual([]);
   });
+
+  test.each(['web', 'android', 'ios'])(
+    'for %s names no host that we do not know the reason for',
+    (target) => {
+      // Hermes packs its strings end to end, so a host may run on into the next string.
+      const named = codeOf(target).match(/(?<=(https?|wss?):\/\/|stuns?:|\bturns?:)([a-z\d-]+\.)+[a-z]{2,}/g);
+      expect(named).toContainEqual(expect.stringContaining('securetoken.google.com'));
+      expect(named.filter((host) => !KNOWN_HOSTS.some((known) => host.startsWith(known)))).toEqual([]);
+    },
+  );
 
   test('for the web carries the settings that it was built with', () => {
     const code = codeOf('web');
