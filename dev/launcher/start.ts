@@ -8,8 +8,8 @@ import { startEmulators } from '../emulators/start-emulators';
 import { startSweeps } from '../emulators/start-sweeps';
 import { domain, logins } from '../logins.json';
 import { startPbx } from '../pbx/start-pbx';
+import { checkPrerequisites } from '../prerequisites';
 import { seedLivedInCompany } from '../seed/seed-lived-in';
-import { findObstacles } from './prerequisites';
 import { runExpo } from './run-expo';
 
 const PORTS = { app: 8081, pbx: 5066, ...EMULATORS.ports };
@@ -26,14 +26,21 @@ async function stop(problem?: string): Promise<void> {
   process.exit(problem ? 1 : 0);
 }
 
-function serveApp(): Promise<void> {
+async function serveApp(): Promise<void> {
   const expo = runExpo('start', '--web', '--localhost', '--port', String(PORTS.app));
   const ended = once(expo, 'close');
   stops.push(() => expo.kill() && ended);
-  void ended.then(() => stop('The app’s server has stopped.'));
-  expo.stdout?.pipe(process.stdout);
-  expo.stderr?.pipe(process.stderr);
-  return new Promise((resolve) => expo.stdout?.on('data', (text) => /Waiting on/.test(text) && resolve()));
+
+  // What Expo says as it starts matters only if it fails.
+  let opening = '';
+  void ended.then(() => stop(`${opening}The app’s server has stopped.`));
+  const outputs = [expo.stdout, expo.stderr];
+  await new Promise<void>((resolve) => {
+    for (const output of outputs)
+      output?.on('data', (text) => /Waiting on/.test((opening += text)) && resolve());
+  });
+  opening = '';
+  for (const output of outputs) output?.removeAllListeners('data').pipe(process.stdout);
 }
 
 const greeting = (welcomeFolder: string): string => `
@@ -46,14 +53,13 @@ Longcord is running. The first page takes a minute to build.
   Server domain    ${domain}
 ${logins.map(({ extension, password, name }) => `  ${extension.padEnd(16)} ${password.padEnd(20)} ${name}`).join('\n')}
 
-Dial *43 to hear yourself, or any outside number. To be called from outside, type an extension here and press Enter.
+The last login has no data yet. Dial *43 to hear yourself, or any outside number.
+To be called from outside, type an extension here and press Enter.
 Ctrl-C stops everything.
 `;
 
 async function start(): Promise<void> {
-  const obstacles = await findObstacles(PORTS);
-  if (obstacles.length > 0) return stop(obstacles.join('\n'));
-
+  await checkPrerequisites(PORTS);
   console.log('Starting the emulators, the stand-in phone system and the app…');
   const pbx = await startPbx({ port: PORTS.pbx, logins });
   const emulators = startEmulators();

@@ -1,11 +1,11 @@
-import { connect, expectCall, expectNoCall, pickParty } from '../../support/app/call-steps';
+import { expectCall, expectNoCall, pickParty } from '../../support/app/call-steps';
 import { expectConversation, expectHearing, test } from '../fixtures';
 
 test('calls through the stand-in PBX are audible', async ({ company, pbx, signedIn }) => {
-  const [ada, bruno] = await Promise.all([signedIn(0), signedIn(1)]);
+  const [ada, bruno, brunosTablet] = await Promise.all([signedIn(0), signedIn(1), signedIn(1)]);
   const hangUp = async (...phones) => {
     for (const phone of phones) await phone.button('End').click();
-    await expectNoCall(ada, bruno);
+    await expectNoCall(ada, bruno, brunosTablet);
   };
 
   await test.step('the echo test', async () => {
@@ -14,8 +14,11 @@ test('calls through the stand-in PBX are audible', async ({ company, pbx, signed
     await hangUp(ada);
   });
 
-  await test.step('phone to phone, where hold goes to the far phone', async () => {
-    await connect(ada, bruno);
+  await test.step('phone to phone, where both devices ring and hold goes to the far phone', async () => {
+    await ada.dial(bruno.extension);
+    await expectCall(brunosTablet, ada.name, 'Incoming call');
+    await bruno.button('Answer').click();
+    await expectNoCall(brunosTablet);
     await expectConversation(ada, bruno);
     await ada.button('Hold').click();
     await Promise.all([expectHearing(ada, []), expectHearing(bruno, [])]);
@@ -25,9 +28,10 @@ test('calls through the stand-in PBX are audible', async ({ company, pbx, signed
   });
 
   await test.step('a conference room', async () => {
-    await Promise.all([ada, bruno].map((phone) => phone.dial(company.company.conferenceRooms[0])));
-    await expectConversation(ada, bruno);
-    await hangUp(ada, bruno);
+    const all = [ada, bruno, brunosTablet];
+    await Promise.all(all.map((phone) => phone.dial(company.company.conferenceRooms[0])));
+    await expectConversation(...all);
+    await hangUp(...all);
   });
 
   await test.step('the pretend outside line, transferred to a colleague', async () => {
