@@ -40,6 +40,9 @@ export const queries = {
       .orderBy('endsAt')
       .limit(1),
 
+  newestNotice: (db: Firestore, uid: string): Query =>
+    db.collection(paths.notices(uid)).orderBy('createdAt', 'desc').limit(1),
+
   begunConferences: (db: Firestore, nowMs: number): Query =>
     db
       .collection(paths.conferences)

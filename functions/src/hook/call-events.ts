@@ -4,12 +4,14 @@ import type { Company } from '@/contracts/company';
 import { toE164, toWireForm } from '@/contracts/dialling';
 import type { HookReply, HookRequest } from '@/contracts/hook';
 import { DAY_MS, SECOND_MS } from '@/contracts/limits';
+import type { Notice } from '@/contracts/notices';
 import { paths } from '@/contracts/paths';
 import type { OwnPresence } from '@/contracts/presence';
 
 import { writeNotice } from '../conferences/notice.store';
 import type { ServerContext } from '../core/context';
-import { readDocument, readDocuments } from '../core/documents';
+import { readDocument, readDocuments, readQuery } from '../core/documents';
+import { queries } from '../core/queries';
 import { refundQuotas, spendQuotas } from '../core/rate-limit';
 import { mayRing, spendTollCall } from '../tolls/toll.service';
 
@@ -82,7 +84,10 @@ export async function noteMissedCall(
   const traces = [paths.notices, paths.calls, paths.tombstones].map((path) => `${path(uid)}/${id}`);
   await context.db.runTransaction(async (transaction) => {
     if ((await readDocuments(context, traces, transaction)).some(Boolean)) return;
-    writeNotice(context, transaction, uid, { id, kind: 'missed_call', createdAt: context.now(), call });
+    // The app takes only notices newer than its last, so reports that race must be stamped in the order stored.
+    const [newest] = await readQuery<Notice>(queries.newestNotice(context.db, uid), transaction);
+    const createdAt = Math.max(context.now(), (newest?.createdAt ?? 0) + 1);
+    writeNotice(context, transaction, uid, { id, kind: 'missed_call', createdAt, call });
   });
   return { verdict: 'noted' };
 }

@@ -9,6 +9,10 @@ export interface ShownConference extends ConferencePlan, Pick<Conference, 'hostI
 
 export type Period = 'upcoming' | 'past';
 
+export function isClosed({ saved }: ShownConference, now: number): boolean {
+  return !!saved && isOver(statusAt(saved, now));
+}
+
 /** Join follows what the server holds, since that is what the phone system asks. */
 export function isJoinOpen({ saved }: ShownConference, now: number): boolean {
   return !!saved && now >= joinOpensAt(saved) && !isOver(statusAt(saved, now));

@@ -10,6 +10,7 @@ export const conferences = {
     past: { title: 'No past conferences', hint: 'Ended and cancelled conferences stay here for 90 days.' },
   },
   schedule: 'Schedule a conference',
+  scheduleAgain: 'Schedule again',
   choose: 'Choose a conference',
   chooseHint: 'Its details and participants appear here.',
   gone: 'This conference is not available',
@@ -93,6 +94,7 @@ export const conferences = {
   pinHint: 'Made for you when you invite outside guests, and changed when you remove someone.',
   plainPinHint: 'Does not lock the room. If your rooms ask for a PIN, enter it here and Join types it.',
   noRooms: 'Your company has no conference rooms yet. Ask your administrator to add some.',
+  checkFields: 'Not saved yet. Check the marked fields.',
   problems: {
     titleMissing: 'Enter a title',
     titleTooLong: `Use at most ${LIMITS.conferenceTitleLength} characters`,

@@ -18,6 +18,7 @@ export const conferences: typeof english = {
     },
   },
   schedule: 'Programar una conferencia',
+  scheduleAgain: 'Programar de nuevo',
   choose: 'Elige una conferencia',
   chooseHint: 'Aquí verás sus detalles y participantes.',
   gone: 'Esta conferencia no está disponible',
@@ -100,6 +101,7 @@ export const conferences: typeof english = {
   pinHint: 'Se crea solo si invitas a alguien de fuera y cambia cuando quitas a alguien.',
   plainPinHint: 'No bloquea la sala. Si vuestras salas piden un PIN, escríbelo aquí y se marcará al unirse.',
   noRooms: 'Tu empresa aún no tiene salas de conferencia. Pide a tu administrador que las añada.',
+  checkFields: 'Aún no se ha guardado. Revisa los campos marcados.',
   problems: {
     titleMissing: 'Escribe un título',
     titleTooLong: `Usa como máximo ${LIMITS.conferenceTitleLength} caracteres`,

@@ -46,11 +46,11 @@ test('check 11: a past start is refused; one in 5 minutes can be joined, and the
     await ada.button('Done').click();
 
     await saveFor(inMinutes(-5));
-    await expect(ada.page.getByRole('alert')).toHaveText('The start must be in the future');
+    await expect(ada.page.getByRole('alert').first()).toHaveText('The start must be in the future');
     await saveFor(`${sundayFrom(3, 8)} 02:30`);
-    await expect(ada.page.getByRole('alert')).toContainText('skip this time');
+    await expect(ada.page.getByRole('alert').first()).toContainText('skip this time');
     await saveFor(`${sundayFrom(11, 1)} 01:30`);
-    await expect(ada.page.getByRole('alert')).toHaveText('Choose which of the two you mean');
+    await expect(ada.page.getByRole('alert').first()).toHaveText('Choose which of the two you mean');
     await inspect(ada, 'form', { wide: true });
   });
 

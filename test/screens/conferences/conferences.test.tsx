@@ -97,7 +97,7 @@ test('a change made offline waits, and a refused one stays to be edited, retried
   expect(button('Join')).toBeEnabled();
 });
 
-test('the host shares the invitation, and cancels after a question', async () => {
+test('the host shares the invitation, cancels after a question, and schedules it again', async () => {
   const conference = aConference({ pin: '0042' });
   const { ports } = await open([conference]);
   ports.server.answer('cancelConference', () => ({ ...conference, status: 'cancelled' }));
@@ -111,6 +111,13 @@ test('the host shares the invitation, and cancels after a question', async () =>
   await press('Cancel conference');
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Join|Edit|Share/ })).toBeNull();
+
+  await press('Schedule again');
+  await press('Save');
+  expect(ports.server.records('conferences')).toMatchObject([
+    { title: 'Budget', status: 'cancelled' },
+    { title: 'Budget', status: 'scheduled', participants: conference.participants },
+  ]);
 });
 
 test('an invitee to a plain room is promised no lock, cannot change it, and joins without typing the PIN', async () => {
@@ -129,8 +136,9 @@ test('an invitee to a plain room is promised no lock, cannot change it, and join
   expect(screen.queryByRole('button', { name: /Edit|Cancel|Share/ })).toBeNull();
 
   await press('Join');
-  const [{ callId, number }] = ports.engine.dialled;
-  expect(number).toBe('8001');
+  await press('Join');
+  expect(ports.engine.dialled).toMatchObject([{ number: '8001' }]);
+  const [{ callId }] = ports.engine.dialled;
   await act(async () => ports.engine.end(callId, 'peer_hung_up'));
   expect(ports.server.records('calls')).toMatchObject([{ peerNumber: '8001', peerName: 'Budget' }]);
 });

@@ -59,15 +59,16 @@ test('a missed call is noted once, and not at all when the app logged or deleted
   ]);
 });
 
-test('whatever a caller’s name and number are, the app can read the missed call', async () => {
-  const { ask, noticesOf, people } = await newOffice();
+test('whatever a caller’s name and number are, each missed call is readable and newer than the last', async () => {
+  const { ask, noticesOf, people, at } = await newOffice();
   const anyText = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 300, size: 'max' }),
     fc.stringMatching(/^\+?\d{1,20}$/),
   );
   const callers = fc.sample(fc.record({ from: anyText, name: anyText }), { seed: 5, numRuns: 20 });
   for (const caller of callers) await ask({ ...missed, ...caller });
-  expect(await noticesOf(people[0])).toHaveLength(callers.length);
+  const stamps = (await noticesOf(people[0])).map(({ createdAt }) => createdAt - at(0));
+  expect(stamps).toEqual([...callers.keys()]);
 });
 
 test('do-not-disturb holds with no app running, and silences the mobile too', async () => {

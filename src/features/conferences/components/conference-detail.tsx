@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text/app-text';
 import { Button } from '@/components/ui/button/button';
 import { Page } from '@/components/ui/page/page';
-import { isOver, statusAt } from '@/contracts/conferences';
 import { useStyles } from '@/hooks/use-styles.hook';
+import { isClosed } from '@/src/domains/conferences/conferences.rules';
 import { UnsentNotice } from '@/src/domains/outbox/components/unsent-notice';
 import { useText } from '@/src/i18n/use-text.hook';
 
@@ -28,7 +28,7 @@ export function ConferenceDetail({ onBack, ...view }: ConferenceViewProps & { on
   const { conference, now } = view;
   const { id: conferenceId, saved, unsent } = conference;
   const isHost = useMemberName(conference.hostId).isOwn;
-  const over = !!saved && isOver(statusAt(saved, now));
+  const over = isClosed(conference, now);
   const changeable = isHost && !over && unsent?.write.kind !== 'cancelConference';
   const edit = (): void => navigation.navigate('ConferenceEdit', { conferenceId });
 
@@ -37,7 +37,13 @@ export function ConferenceDetail({ onBack, ...view }: ConferenceViewProps & { on
       title={words.conference}
       onBack={onBack}
       actions={changeable && <Button look="text" icon="create-outline" label={words.edit} onPress={edit} />}
-      footer={!over && <JoinFooter {...view} />}
+      footer={
+        over ? (
+          isHost && <Button icon="repeat" label={words.scheduleAgain} onPress={edit} />
+        ) : (
+          <JoinFooter {...view} />
+        )
+      }
     >
       <View style={styles.group}>
         <ConferenceBadge mark={markOf(conference, now)} />

@@ -15,16 +15,21 @@ export interface FormPartProps {
   control: Control<ConferenceForm, unknown, ConferenceDraft>;
 }
 
+/** `again` takes all but the start from that conference. */
 export function useConferenceForm(
-  edited: ShownConference | undefined,
+  source: ShownConference | undefined,
+  again: boolean,
 ): UseFormReturn<ConferenceForm, unknown, ConferenceDraft> {
   const words = useText().conferences;
-  const [defaultValues] = useState(() => formOf(edited ?? blankDraft(Date.now())));
+  const [defaultValues] = useState(() => {
+    const blank = blankDraft(Date.now());
+    return formOf({ ...blank, ...source, ...(again && { startAt: blank.startAt }) });
+  });
 
   return useForm<ConferenceForm, unknown, ConferenceDraft>({
     defaultValues,
     resolver(form) {
-      const result = readForm(form, Date.now(), edited?.saved?.startAt);
+      const result = readForm(form, Date.now(), again ? undefined : source?.saved?.startAt);
       if ('draft' in result) return { values: result.draft, errors: {} };
       const errors = Object.entries(result.problems).map(([field, type]) => [
         field,

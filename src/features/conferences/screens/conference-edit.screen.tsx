@@ -12,6 +12,7 @@ import { reasonOf } from '@/contracts/failures';
 import { useWidth } from '@/hooks/use-width.hook';
 import { selectCompany } from '@/src/domains/account/account.selectors';
 import { withoutParticipant } from '@/src/domains/conferences/conference-form.rules';
+import { isClosed } from '@/src/domains/conferences/conferences.rules';
 import { selectShownConferences } from '@/src/domains/conferences/conferences.selectors';
 import { saveConference } from '@/src/domains/conferences/conferences.service';
 import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
@@ -30,14 +31,18 @@ export function ConferenceEditScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const onPhone = useWidth() === 'phone';
-  const editedId = useRoute<RouteProp<StackRoutes, 'ConferenceEdit'>>().params?.conferenceId;
-  const edited = useAppSelector((state) => selectShownConferences(state)[editedId ?? '']);
+  const sourceId = useRoute<RouteProp<StackRoutes, 'ConferenceEdit'>>().params?.conferenceId;
+  const source = useAppSelector((state) => selectShownConferences(state)[sourceId ?? '']);
+  // One that is over cannot be changed, so it serves as the pattern for a new one.
+  const [again] = useState(() => !!source && isClosed(source, Date.now()));
+  const editedId = again ? undefined : sourceId;
   const { features, conferenceRooms } = useAppSelector(selectCompany);
   const [picking, setPicking] = useState(false);
 
-  const { control, formState, handleSubmit, setError } = useConferenceForm(edited);
+  const { control, formState, handleSubmit, setError } = useConferenceForm(source, again);
   const { field: participants, fieldState } = useController({ control, name: 'participants' });
   const leave = useLeaveGuard(formState.isDirty && !picking);
+  const { root: saveError, ...fieldErrors } = formState.errors;
 
   const save = handleSubmit(async (draft) => {
     try {
@@ -56,7 +61,7 @@ export function ConferenceEditScreen(): ReactNode {
   return (
     <FormPanel
       title={editedId ? words.editTitle : words.create}
-      error={formState.errors.root?.message}
+      error={Object.keys(fieldErrors).length > 0 ? words.checkFields : saveError?.message}
       onCancel={navigation.goBack}
       submit={{ label: common.save, busy: formState.isSubmitting, onPress: save }}
     >
