@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout. Without it, a list measures its rows as 0 high and draws them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

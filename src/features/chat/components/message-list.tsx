@@ -4,12 +4,17 @@ import { Keyboard, View, type NativeScrollEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button/icon-button';
 import { useStyles } from '@/hooks/use-styles.hook';
-import type { ChatMessage, Thread } from '@/src/domains/messaging/messaging.selectors';
+import {
+  selectFirstUnreadId,
+  type ChatMessage,
+  type Thread,
+} from '@/src/domains/messaging/messaging.selectors';
+import { loadOlder } from '@/src/domains/messaging/messaging.service';
+import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
 import { useMessageActions } from '../hooks/use-message-actions.hook';
 import type { Peer } from '../hooks/use-peer.hook';
-import { useShownMessages } from '../hooks/use-shown-messages.hook';
 import { MessageRow } from './message-row';
 import { messageStyles } from './message.styles';
 import { OlderMessages } from './older-messages';
@@ -38,10 +43,15 @@ export function MessageList({ peer, thread, listRef }: MessageListProps): ReactN
   const styles = useStyles(messageStyles);
   const words = useText().chat;
   const actions = useMessageActions();
-  const { messages, older, firstUnread, showOlder } = useShownMessages(peer.id, thread);
+  const dispatch = useAppDispatch();
+  const firstUnreadId = useAppSelector((state) => selectFirstUnreadId(state, peer.id));
   const [away, setAway] = useState(false);
+
+  const { messages, older } = thread;
+  const firstUnread = firstUnreadId ? messages.findLastIndex(({ id }) => id === firstUnreadId) : -1;
+  const showOlder = (): void => void dispatch(loadOlder(peer.id));
   // A thread that begins with an unsent message has nothing on the server.
-  const hasOlder = older !== 'none' && !thread.messages[0]?.itemId;
+  const hasOlder = older !== 'none' && !messages[0]?.itemId;
 
   return (
     <View role="region" aria-label={words.messages} style={styles.list}>
@@ -49,7 +59,7 @@ export function MessageList({ peer, thread, listRef }: MessageListProps): ReactN
         ref={listRef}
         data={messages}
         keyExtractor={idOf}
-        initialScrollIndex={firstUnread}
+        initialScrollIndex={firstUnread < 0 ? undefined : firstUnread}
         maintainVisibleContentPosition={NEWEST_AT_BOTTOM}
         onStartReached={showOlder}
         onStartReachedThreshold={1}

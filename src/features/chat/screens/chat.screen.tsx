@@ -7,6 +7,7 @@ import { ListPage } from '@/components/ui/list-page/list-page';
 import { SearchBar } from '@/components/ui/search-bar/search-bar';
 import type { TabRoutes } from '@/constants/routes';
 import { useWidth } from '@/hooks/use-width.hook';
+import { useOpenChat } from '@/src/domains/directory/components/use-open-chat.hook';
 import { selectChatList } from '@/src/domains/messaging/messaging.selectors';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
@@ -21,16 +22,13 @@ export function ChatScreen(): ReactNode {
   const { common, chat: words } = useText();
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabRoutes, 'Chat'>>();
+  const open = useOpenChat();
   const wide = useWidth() !== 'phone';
   const hasChats = useAppSelector((state) => selectChatList(state).length > 0);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
 
   const openId = wide ? params?.peerId : undefined;
-  const open = (peerId: string): void =>
-    wide
-      ? navigation.navigate('Tabs', { screen: 'Chat', params: { peerId } })
-      : navigation.navigate('Conversation', { peerId });
 
   return (
     <ListPage

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text/app-text';
@@ -10,6 +9,7 @@ import { Page } from '@/components/ui/page/page';
 import { selectCompany } from '@/src/domains/account/account.selectors';
 import { usePlaceCall } from '@/src/domains/calling/components/use-place-call.hook';
 import { PresenceAvatar } from '@/src/domains/directory/components/presence-avatar';
+import { useOpenChat } from '@/src/domains/directory/components/use-open-chat.hook';
 import { selectColleague, selectPresence } from '@/src/domains/directory/directory.selectors';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useDates, useText } from '@/src/i18n/use-text.hook';
@@ -19,7 +19,7 @@ import { Profile } from './profile';
 export function ColleagueDetail({ id, onBack }: { id: string; onBack?(): void }): ReactNode {
   const { common, contacts: words } = useText();
   const dates = useDates();
-  const navigation = useNavigation();
+  const openChat = useOpenChat();
   const { call, canCall } = usePlaceCall();
   const company = useAppSelector(selectCompany);
   const colleague = useAppSelector((state) => selectColleague(state, id));
@@ -35,13 +35,11 @@ export function ColleagueDetail({ id, onBack }: { id: string; onBack?(): void })
 
   const { name, extension } = colleague;
   const ring = (): void => void call(extension, { peerName: name });
-  // Coming from that conversation, go back to it rather than stack a second one.
-  const chat = (): void => navigation.navigate('Conversation', { peerId: id }, { pop: true });
   return (
     <Page title={words.colleague} onBack={onBack}>
       <Profile avatar={<PresenceAvatar colleagueId={id} size={80} />} name={name} company={company.name} />
       <ButtonPair
-        secondary={{ label: words.chat, icon: 'chatbubble-outline', onPress: chat }}
+        secondary={{ label: words.chat, icon: 'chatbubble-outline', onPress: () => openChat(id) }}
         primary={{ label: common.call, icon: 'call', accent: 'green', disabled: !canCall, onPress: ring }}
       />
       <Card>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button/icon-button';
@@ -9,6 +8,7 @@ import { ColleagueRow } from '@/src/domains/directory/components/colleague-row';
 import { NoColleagues } from '@/src/domains/directory/components/empty-list';
 import { PeopleList } from '@/src/domains/directory/components/people-list';
 import { useMatches } from '@/src/domains/directory/components/use-matches.hook';
+import { useOpenChat } from '@/src/domains/directory/components/use-open-chat.hook';
 import { colleagueSearch, selectSortedColleagues } from '@/src/domains/directory/directory.selectors';
 import { useMenu } from '@/src/domains/shared/components/use-menu.hook';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
@@ -18,7 +18,7 @@ import type { ContactListProps } from './contact-list.types';
 
 export function ColleagueList({ query, openId, onOpen }: ContactListProps): ReactNode {
   const { common, contacts: words } = useText();
-  const navigation = useNavigation();
+  const openChat = useOpenChat();
   const offer = useMenu();
   const { call, canCall } = usePlaceCall();
   const everyone = useAppSelector(selectSortedColleagues);
@@ -28,7 +28,7 @@ export function ColleagueList({ query, openId, onOpen }: ContactListProps): Reac
   const renderRow = (colleague: Colleague): ReactNode => {
     const { id, name, extension } = colleague;
     const ring = (): void => void call(extension, { peerName: name });
-    const chat = (): void => navigation.navigate('Conversation', { peerId: id });
+    const chat = (): void => openChat(id);
     const showMenu = (): Promise<void> =>
       offer({ title: name }, [
         canCall && { label: common.call, icon: 'call', accent: 'green', run: ring },

@@ -4,8 +4,9 @@ import { useState, useTransition, type ReactNode } from 'react';
 import { useLeaveGuard } from '@/components/ui/dialog/use-leave-guard.hook';
 import { FormPanel } from '@/components/ui/form-panel/form-panel';
 import { importClients, type ImportReport } from '@/src/domains/clients/clients.service';
+import { selectSyncState } from '@/src/domains/mirror/mirror.selectors';
 import { useFailureWords } from '@/src/domains/shared/components/use-failure-words.hook';
-import { useAppDispatch } from '@/src/domains/shared/components/use-store.hook';
+import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
 import { AddressBookPicker } from '../components/address-book-picker';
@@ -22,7 +23,9 @@ export function ClientImportScreen(): ReactNode {
   const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
   const [report, setReport] = useState<ImportReport | null>(null);
   const [error, setError] = useState<string | null>(null);
-  const [busy, startImport] = useTransition();
+  const [importing, startImport] = useTransition();
+  // Repeats can be merged only with clients that have arrived.
+  const busy = useAppSelector((state) => selectSyncState(state, 'clients') === 'loading') || importing;
   const entries = typeof book === 'string' ? [] : book.filter(({ id }) => chosen.has(id));
   useLeaveGuard(entries.length > 0 && !report);
 
