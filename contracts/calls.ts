@@ -58,9 +58,6 @@ export const callRecordSchema = z.object({
 });
 export type CallRecord = z.infer<typeof callRecordSchema>;
 
-/** Kept on the device during calls: what history gets if the app dies before they end. */
-export const unfinishedCallsSchema = z.object({ v: z.literal(1), calls: z.array(callRecordSchema) });
-
 function rankOf({ answeredAt, durationSec, reason }: CallRecord): number {
   if (answeredAt !== null) return 4 + durationSec;
   if (reason === 'answered_elsewhere') return 3;

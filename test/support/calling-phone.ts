@@ -3,16 +3,9 @@ import { selectHistory } from '@/src/domains/history/history.selectors';
 import { selectLatestAlert } from '@/src/domains/shared/alerts.slice';
 
 import { createFakePorts } from '../fakes/fake-ports';
+import { aClient, aColleague } from './sample-people';
 import { sampleCompany } from './sample-session';
 import { startSignedIn } from './start-signed-in';
-
-const colleague = (id, name, extension) => ({
-  id,
-  name,
-  extension,
-  tenantId: sampleCompany.id,
-  active: true,
-});
 
 export const CLIENT_NUMBER = '+12025550123';
 
@@ -35,23 +28,11 @@ export const pastCall = (changes = {}) => ({
 export function portsWithPeople() {
   const ports = createFakePorts();
   ports.server.put('directory', [
-    colleague('ada', 'Ada Whitlock', '201'),
-    colleague('bruno', 'Bruno Salcedo', '202'),
-    colleague('ines', 'Inés Duarte', '112'),
+    aColleague('Ada Whitlock', '201'),
+    aColleague('Bruno Salcedo', '202'),
+    aColleague('Inés Duarte', '112'),
   ]);
-  ports.server.put('clients', [
-    {
-      id: 'nora',
-      ownerId: 'me',
-      name: 'Nora Quill',
-      company: null,
-      phones: [{ label: 'Mobile', number: CLIENT_NUMBER }],
-      email: null,
-      note: null,
-      createdAt: 1,
-      updatedAt: 1,
-    },
-  ]);
+  ports.server.put('clients', aClient('Nora Quill', [CLIENT_NUMBER]));
   return ports;
 }
 

@@ -1,8 +1,8 @@
-import { unfinishedCallsSchema } from '@/contracts/calls';
-import { parseJson } from '@/contracts/json';
+import { callRecordSchema } from '@/contracts/calls';
+import { joinLines, writeLine } from '@/contracts/stored-lines';
 
 import { logCall } from '../history/history.service';
-import { accountKey } from '../shared/storage-keys';
+import { openAccountStore } from '../outbox/account-store';
 import type { AccountWatcher } from '../shared/watcher.types';
 import { finish, recordOf } from './call-record.rules';
 import { selectLiveCalls } from './calling.selectors';
@@ -19,18 +19,20 @@ export const watchFinishedCalls: AccountWatcher = ({ identity, dispatch, onChang
   );
 };
 
-/** Keeps a note of the calls in progress, so that one cut short by the app's death still reaches history. */
-export const watchUnfinishedCalls: AccountWatcher = async ({ ports, identity, dispatch, onChange }) => {
-  const { storage } = ports;
-  const key = accountKey(identity.uid, 'unfinished-calls');
-  const left = parseJson(unfinishedCallsSchema, await storage.get(key))?.calls ?? [];
-  for (const record of left) await dispatch(logCall(record));
+const NOTE = 'unfinished-calls';
+const CUT_SHORT = { type: 'failed', reason: 'network_lost' } as const;
 
-  onChange(selectLiveCalls, (live) => {
-    const ending = { type: 'failed', reason: 'network_lost' } as const;
-    const calls = live.map((call) => recordOf(finish(call, ending, Date.now()), identity.uid));
-    const forget = (): Promise<void> => storage.remove([key]);
-    // Full storage is reported when the call is logged. Until then no note is better than an old one.
-    void (calls.length > 0 ? storage.set(key, JSON.stringify({ v: 1, calls })).catch(forget) : forget());
+/** Keeps a note of the calls in progress, so that one cut short by the app's death still reaches history. */
+export const watchUnfinishedCalls: AccountWatcher = async (scope) => {
+  const store = openAccountStore(scope);
+  const left = await store.read(NOTE, callRecordSchema);
+  for (const record of left.values) await scope.dispatch(logCall(record));
+
+  scope.onChange(selectLiveCalls, (live) => {
+    const lines = live.map((call) =>
+      writeLine(recordOf(finish(call, CUT_SHORT, Date.now()), scope.identity.uid)),
+    );
+    // Storage that fails here fails again when the call is logged, and the user is told then.
+    void Promise.allSettled([lines.length > 0 ? store.write(NOTE, joinLines(lines)) : store.remove([NOTE])]);
   });
 };

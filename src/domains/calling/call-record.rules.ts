@@ -22,6 +22,9 @@ function judgeUnanswered({ type, reason }: Ending): Verdict {
 }
 
 function judge(call: Call, ending: Ending, at: number): Verdict {
+  // Asterisk takes the caller away even when a transfer fails, and has them ring back.
+  if (call.transferFault && ending.reason === 'transferred')
+    return { state: 'ended', reason: call.transferFault };
   if (call.answeredAt !== null) return { state: ending.type, reason: ending.reason };
   const rangOut = at - call.startedAt >= RANG_OUT_MS && GAVE_UP.includes(ending.reason);
   const reason = rangOut ? 'not_answered' : ending.reason;

@@ -30,6 +30,7 @@ function incomingCall(id: string, recordId: string, peer: Peer, startedAt: numbe
     reconnecting: false,
     silent: false,
     transferring: false,
+    transferFault: null,
     consultFor: null,
     quality: null,
   };
@@ -86,9 +87,9 @@ function advanceCall(calls: Calls, call: Call, event: OneCallEvent, at: number):
     case 'muted':
       return change({ muted: event.muted });
     case 'transferAsked':
-      return change({ transferring: answered });
+      return change({ transferring: answered, transferFault: null });
     case 'transferFailed':
-      return answered ? turnTo(change({ transferring: false }), call.id) : calls;
+      return answered ? turnTo(change({ transferring: false, transferFault: event.reason }), call.id) : calls;
     case 'peerChanged': {
       const isSame = event.peer.peerNumber === call.peer.peerNumber;
       return isSame && call.peer.peerName ? calls : change({ peer: event.peer });

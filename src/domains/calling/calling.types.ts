@@ -21,6 +21,8 @@ export interface Call extends Pick<CallRecord, 'direction' | 'state' | 'startedA
   reconnecting: boolean;
   silent: boolean;
   transferring: boolean;
+  /** Why the last transfer failed. */
+  transferFault: EndReason | null;
   /** The call that the user means to hand to this one's peer. */
   consultFor: string | null;
   quality: { latest: CallQuality; mean: CallQuality; readings: number } | null;

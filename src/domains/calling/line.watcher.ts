@@ -58,7 +58,8 @@ export const watchLine: AccountWatcher = (scope) => {
       return engine.unregister();
     }
     if (!plan.ready) return;
-    const login = await dispatch(readSipLogin());
+    // A login that cannot be read is mended as a missing one is: by entering the password again.
+    const login = await dispatch(readSipLogin()).catch(() => null);
     if (signal.aborted || plan !== selectLinePlan(getState())) return;
     if (login) return register(plan, login);
     await engine.unregister();

@@ -88,8 +88,11 @@ describe('a transfer', () => {
   });
 
   test('whose caller rings back with the old reference gives a second entry', async () => {
+    phone.engine.agrees = false;
     phone.dispatch(transferNow(first, '201'));
-    await phone.history();
+    phone.engine.emit({ type: 'transferFailed', callId: first, reason: 'busy' });
+    phone.engine.end(first, 'transferred');
+    expect(await phone.history()).toMatchObject([{ state: 'ended', reason: 'busy' }]);
     phone.engine.end(phone.engine.incoming({ number: CLIENT_NUMBER }, 'ref-1'));
     expect(await phone.history()).toHaveLength(2);
   });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'react-redux';
 
@@ -7,7 +8,7 @@ import { useText } from '@/src/i18n/use-text.hook';
 import { selectPersonByNumber } from '../../directory/directory.selectors';
 import { useAppDispatch, useAppSelector } from '../../shared/components/use-store.hook';
 import type { RootState } from '../../shared/store.types';
-import { selectOnline } from '../../shared/surroundings.slice';
+import { selectForeground, selectOnline } from '../../shared/surroundings.slice';
 import { selectLineStatus, selectOnCall } from '../calling.selectors';
 import { placeCall, prepareToCall, readDialled, type CallOptions } from '../calling.service';
 
@@ -18,20 +19,22 @@ interface PlaceCall {
   canCall: boolean;
 }
 
-/** For every Call button. While one is mounted, the engine keeps ready for a call. */
+/** For every Call button. While one is on screen, the engine keeps ready for a call. */
 export function usePlaceCall(): PlaceCall {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const dialogs = useDialogs();
   const words = useText().calls.emergency;
   const canCall = useAppSelector(selectOnline);
-  const isLineFree = useAppSelector(
-    (state) => selectLineStatus(state) === 'connected' && !selectOnCall(state),
+  const isFocused = useIsFocused();
+  const isCallLikely = useAppSelector(
+    (state) =>
+      isFocused && selectForeground(state) && selectLineStatus(state) === 'connected' && !selectOnCall(state),
   );
 
   useEffect(() => {
-    if (isLineFree) dispatch(prepareToCall());
-  }, [dispatch, isLineFree]);
+    if (isCallLikely) dispatch(prepareToCall());
+  }, [dispatch, isCallLikely]);
 
   const call = useCallback<PlaceCall['call']>(
     async (typed, options) => {
