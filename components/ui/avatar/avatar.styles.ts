@@ -10,5 +10,14 @@ export const avatarStyles = ({ colors, radius }: Theme) =>
       borderRadius: radius.pill,
       backgroundColor: colors.fill.brand,
     },
-    mark: { position: 'absolute', right: -2, bottom: -2 },
+    // A point on the rim, which the mark is centred on.
+    mark: {
+      position: 'absolute',
+      left: '86%',
+      top: '86%',
+      width: 0,
+      height: 0,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
   });

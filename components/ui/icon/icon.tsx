@@ -8,5 +8,13 @@ import type { IconProps } from './icon.types';
 /** Always decoration: the control or text beside it carries the name. */
 export function Icon({ name, size = 20, tone = 'plain', color }: IconProps): ReactNode {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? colors.text[tone]} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? colors.text[tone]}
+      style={{ lineHeight: size }}
+    />
+  );
 }

@@ -13,7 +13,7 @@ export const onboarding = {
   },
   setup: {
     title: 'Setup',
-    subtitle: 'Use the welcome message from your company',
+    subtitle: 'Use your company’s welcome message',
     scan: 'Scan QR',
     manual: 'Enter manually',
     domain: 'Server domain',

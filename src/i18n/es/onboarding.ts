@@ -14,7 +14,7 @@ export const onboarding: typeof english = {
   },
   setup: {
     title: 'Configuración',
-    subtitle: 'Usa el mensaje de bienvenida de tu empresa',
+    subtitle: 'Usa tu mensaje de bienvenida',
     scan: 'Escanear QR',
     manual: 'Escribir los datos',
     domain: 'Dominio del servidor',

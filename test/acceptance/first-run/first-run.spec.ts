@@ -2,6 +2,8 @@ import { writeSetupCode, writeSetupLink } from '@/contracts/setup-code';
 
 import { expect, test } from '../fixtures';
 
+test.use({ seed: { company: { features: { dialplan: true, guestDialOut: false, mobileFallback: true } } } });
+
 const heading = (phone, name: string) => phone.page.getByRole('heading', { name, exact: true });
 const storedKeys = (phone) => phone.page.evaluate(() => Object.keys(localStorage));
 
@@ -106,6 +108,8 @@ test('check 4: manual entry leads to the keypad, which outlasts a restart, until
     await expect(phone.button('Call emergency services')).toBeInViewport({ ratio: 1 });
     await page.keyboard.type('202');
     await look(phone, 'microphone-sheet');
+    await page.setViewportSize({ width: 320, height: 568 });
+    await expect(phone.button('Call emergency services')).toBeInViewport({ ratio: 1 });
     await context.grantPermissions(['microphone']);
     await expect(page.getByRole('alertdialog')).toBeHidden();
     await expect(phone.field('Number')).toHaveValue('');

@@ -1,6 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Root } from '@/app/root';
+// Loaded here, so that compiling it is not counted against the first wait.
+import '@/app/shell/phone';
 import { startRuntime } from '@/app/start-runtime';
 import { Failure } from '@/contracts/failures';
 import { writeSetupLink } from '@/contracts/setup-code';
@@ -22,7 +24,7 @@ const see = (text: string | RegExp) => screen.findByText(text, {}, patiently);
 const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
 async function press(name: string | RegExp, role = 'button') {
   const control = (await screen.findAllByRole(role, { name }, patiently)).at(-1);
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 let ports: ReturnType<typeof createFakePorts>;

@@ -22,7 +22,8 @@ export function PermissionButton({
   const grant = useAppSelector(selectPermissions)[kind];
 
   if (grant === 'denied') return <SystemSettingsButton look={look} />;
-  if (grant !== 'undecided') return null;
+  // A microphone that was missing or busy may be there by now.
+  if (grant === 'granted' || (grant === 'unavailable' && kind !== 'microphone')) return null;
   return (
     <Button
       look={look}

@@ -22,7 +22,7 @@ export function MicrophoneSheet(): ReactNode {
   const words = useText().onboarding.microphoneSheet;
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const canAsk = useAppSelector(selectPermissions).microphone === 'undecided';
+  const canAsk = useAppSelector(selectPermissions).microphone !== 'denied';
 
   return (
     <View role="alertdialog" aria-modal aria-label={words.title} style={styles.scrim}>

@@ -6,6 +6,7 @@ import { selectOnCall } from '@/src/domains/calling/calling.selectors';
 import { PresenceDot } from '@/src/domains/directory/components/presence-dot';
 import { selectChosenPresence } from '@/src/domains/mirror/mirror.selectors';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
+import { selectOnline } from '@/src/domains/shared/surroundings.slice';
 
 export function OwnAvatar({ size }: { size: number }): ReactNode {
   const { displayName } = useAppSelector(selectAccount);

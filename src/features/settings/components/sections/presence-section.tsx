@@ -26,7 +26,7 @@ export function PresenceSection(): ReactNode {
           label={contacts.presence[state]}
           hint={settings.presence.hints[state]}
           onPress={() => save({ kind: 'presence', state })}
-          leading={<PresenceDot presence={state} />}
+          leading={<PresenceDot presence={state} size={18} />}
           trailing={
             state === chosen ? (
               <Icon name="radio-button-on" size={24} tone="brand" />
