@@ -21,7 +21,11 @@ function LoadedPhone(): ReactNode {
   // Not React.lazy, whose fallback stays up for at least 300 ms and which cannot retry.
   const [loaded, setLoaded] = useState<{ Phone: ComponentType } | 'failed' | null>(null);
   useEffect(() => {
-    if (!loaded) import('./phone').then(setLoaded, () => setLoaded('failed'));
+    if (!loaded)
+      import('./phone').then(
+        ({ Phone }) => setLoaded({ Phone }),
+        () => setLoaded('failed'),
+      );
   }, [loaded]);
 
   if (loaded === 'failed') return <Crashed onRetry={() => setLoaded(null)} />;

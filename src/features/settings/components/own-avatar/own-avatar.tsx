@@ -10,6 +10,9 @@ import { selectOnline } from '@/src/domains/shared/surroundings.slice';
 
 export function OwnAvatar({ size }: { size: number }): ReactNode {
   const { displayName } = useAppSelector(selectAccount);
-  const presence = useAppSelector((state) => (selectOnCall(state) ? 'on_call' : selectChosenPresence(state)));
+  const presence = useAppSelector((state) => {
+    if (!selectOnline(state)) return 'offline';
+    return selectOnCall(state) ? 'on_call' : selectChosenPresence(state);
+  });
   return <Avatar name={displayName} size={size} mark={<PresenceDot presence={presence} />} />;
 }
