@@ -48,10 +48,10 @@ export async function decideMobile(
   { call }: HookRequest<'mobile'>,
 ): Promise<HookReply> {
   const { quiet, account } = await readWishes(context, company, uid);
+  if (quiet) return { verdict: 'do_not_disturb' };
   const number = account?.mobileNumber;
   // The company's limits may have changed since the number was set.
-  const allowed =
-    !quiet && number && (await mayRing(context, company, number)) && (await payOnce(context, uid, call));
+  const allowed = number && (await mayRing(context, company, number)) && (await payOnce(context, uid, call));
   return allowed
     ? { verdict: 'dial', number: toWireForm(number, company), callerId: account.callerIdNumber }
     : { verdict: 'refuse' };

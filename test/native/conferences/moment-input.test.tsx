@@ -4,6 +4,12 @@ import { Platform } from 'react-native';
 
 import { MomentInput } from '@/src/features/conferences/components/moment-input';
 
+jest.mock('@react-native-community/datetimepicker', () =>
+  require('react-native').Platform.OS === 'ios'
+    ? jest.requireActual('@react-native-community/datetimepicker')
+    : { DateTimePickerAndroid: { open: jest.fn() } },
+);
+
 test.each([
   ['date', '2027-03-13', '2027-03-14'],
   ['time', '02:30', '23:05'],
@@ -16,9 +22,9 @@ test.each([
   if (Platform.OS === 'ios') {
     fireEvent(control, 'change', { nativeEvent: { timestamp: picked.getTime() } });
   } else {
-    jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementation(({ mode, onValueChange }) => mode === kind && onValueChange({}, picked));
+    DateTimePickerAndroid.open.mockImplementation(
+      ({ mode, onValueChange }) => mode === kind && onValueChange({}, picked),
+    );
     fireEvent.press(control);
   }
   expect(onChange.mock.calls).toEqual([[expected]]);

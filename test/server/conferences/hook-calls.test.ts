@@ -85,7 +85,7 @@ test('do-not-disturb holds with no app running, and silences the mobile too', as
   await office.context.db
     .doc(paths.ownPresence(ada.identity.uid))
     .set({ tenantId: office.company.id, state: 'dnd' });
-  expect(await verdicts()).toEqual(['do_not_disturb', 'refuse']);
+  expect(await verdicts()).toEqual(['do_not_disturb', 'do_not_disturb']);
 });
 
 test('a mobile is rung within the toll limits and the daily cap, while the company allows it', async () => {

@@ -34,13 +34,24 @@ export function ShareButtons({ conference }: { conference: Conference }): ReactN
     const place = company.conferenceDialIn ? oneTapOf(conference, company.conferenceDialIn) : undefined;
     await dispatch(shareCalendarFile(writeCalendarFile(conference, invitation(), place)));
   };
-  const buttonFor = (share: () => Promise<void>, face: Pick<ButtonProps, 'icon' | 'label'>): ButtonProps => ({
+  const buttonFor = (
+    share: () => Promise<void>,
+    face: Pick<ButtonProps, 'icon' | 'label' | 'aria-label'>,
+  ): ButtonProps => ({
     ...face,
     look: 'outline',
     onPress: () => share().catch(() => toast({ fill: 'red', message: words.notShared })),
   });
 
-  const asText = buttonFor(shareText, { icon: 'share-outline', label: words.share });
+  const asText = buttonFor(shareText, {
+    icon: 'share-outline',
+    label: words.shareBriefly,
+    'aria-label': words.share,
+  });
   const asFile = buttonFor(shareFile, { icon: 'calendar-outline', label: words.calendarFile });
-  return host.isOwn ? <ButtonPair secondary={asText} primary={asFile} /> : <Button {...asFile} />;
+  return host.isOwn ? (
+    <ButtonPair secondary={asText} primary={asFile} />
+  ) : (
+    <Button {...asFile} label={words.addToCalendar} />
+  );
 }

@@ -28,6 +28,15 @@ export function ConferencesScreen(): ReactNode {
   const listed = useMemo(() => listConferences(Object.values(all), period, now), [all, period, now]);
   const current = twoPanes ? (all[chosenId] ?? listed[0]) : undefined;
 
+  // A conference that was just made opens beside the list.
+  const newId = Object.values(all).findLast(({ saved }) => !saved)?.id;
+  const [openedNewId, setOpenedNewId] = useState(newId);
+  if (newId && newId !== openedNewId) {
+    setOpenedNewId(newId);
+    setChosenId(newId);
+    setPeriod('upcoming');
+  }
+
   const create = (): void => navigation.navigate('ConferenceEdit');
   const open = (conferenceId: string): void =>
     twoPanes ? setChosenId(conferenceId) : navigation.navigate('Conference', { conferenceId });
