@@ -3,6 +3,8 @@ import type { sync as english } from '../en/sync';
 export const sync: typeof english = {
   notSaved: 'Este cambio solo está en este teléfono. El servidor no lo guardó.',
   notDeleted: 'El servidor no lo eliminó.',
+  discarded: 'Cambio descartado',
+  undo: 'Deshacer',
   alerts: {
     writeRefused: 'El servidor rechazó un cambio. Quedó marcado para que lo reintentes o lo descartes.',
     unsentDamaged: 'No se pudo leer algo pendiente de envío. Revisa tus últimos mensajes y cambios.',
