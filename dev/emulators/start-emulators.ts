@@ -1,19 +1,18 @@
-import { spawn, spawnSync } from 'node:child_process';
-import { createWriteStream } from 'node:fs';
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { closeSync, openSync, readFileSync } from 'node:fs';
+import { createServer, type AddressInfo, type Socket } from 'node:net';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 
+import { checkPrerequisites } from '../prerequisites';
 import { EMULATOR_ENVIRONMENT } from './emulator-environment';
 import { cliEnvironment, PROJECT_FOLDER, writeEmulatorProject } from './emulator-project';
 import { EMULATORS } from './emulator-settings';
 
-const READY = 'emulators-ready';
-/** The emulators live as long as this command, which ends with our pipe: also when this process is killed. */
-const HOLD_OPEN = `node -e "console.log('${READY}'); process.stdin.resume()"`;
 const LOG_FILE = path.join(PROJECT_FOLDER, 'emulators.log');
 const LINES_SHOWN = 12;
 
-export interface Emulators {
+interface Emulators {
   stop(): Promise<void>;
 }
 
@@ -22,47 +21,47 @@ interface EmulatorOptions {
   trustedCertificate?: string;
 }
 
-/** Starts Auth, Firestore and the dev functions, and points this process and its children at them. */
-export async function startEmulators({ trustedCertificate }: EmulatorOptions = {}): Promise<Emulators> {
-  if (spawnSync('java', ['-version']).status !== 0) {
-    throw new Error('The Firestore emulator needs Java 17 or later on PATH.');
-  }
-  await writeEmulatorProject();
-
+/** The CLI writes to a file: a pipe that broke would crash it, and leave its Java process behind. */
+function runWithEmulators(command: string, { trustedCertificate }: EmulatorOptions): ChildProcess {
+  const log = openSync(LOG_FILE, 'w');
   const only = Object.keys(EMULATORS.ports).join(',');
   const cli = spawn(
     'firebase',
-    ['emulators:exec', '--project', EMULATORS.projectId, '--only', only, HOLD_OPEN],
+    ['emulators:exec', '--project', EMULATORS.projectId, '--only', only, command],
     {
       cwd: PROJECT_FOLDER,
       env: { ...cliEnvironment(), ...(trustedCertificate && { NODE_EXTRA_CA_CERTS: trustedCertificate }) },
+      stdio: ['ignore', log, log],
     },
   );
-  const ended = new Promise<void>((resolve) => cli.once('close', () => resolve()));
-  const log = createWriteStream(LOG_FILE);
-  void ended.then(() => log.end());
+  closeSync(log);
+  return cli;
+}
 
-  await new Promise<void>((resolve, reject) => {
-    let lastLines: string[] = [];
-    for (const input of [cli.stdout, cli.stderr]) {
-      createInterface({ input }).on('line', (line) => {
-        log.write(`${line}\n`);
-        lastLines = [...lastLines, line].slice(-LINES_SHOWN);
-        if (line === READY) resolve();
-      });
-    }
-    cli.once('error', (cause) =>
-      reject(new Error('The Firebase CLI is not on PATH: npm install --global firebase-tools@14', { cause })),
-    );
-    void ended.then(() =>
-      reject(new Error(`The emulators did not start. ${LOG_FILE} ends:\n${lastLines.join('\n')}`)),
-    );
-  });
+function failureToStart(): Error {
+  const ending = readFileSync(LOG_FILE, 'utf8').split('\n').slice(-LINES_SHOWN).join('\n');
+  return new Error(`The emulators did not start. ${LOG_FILE} ends:\n${ending}`);
+}
+
+/** Starts Auth, Firestore and the dev functions, and points this process and its children at them. */
+export async function startEmulators(options: EmulatorOptions = {}): Promise<Emulators> {
+  await checkPrerequisites(EMULATORS.ports);
+  await writeEmulatorProject();
+
+  // They are ready when the command connects, and end when its connection does: also if this process is killed.
+  const anchor = createServer().listen(0, EMULATORS.host);
+  await once(anchor, 'listening');
+  const { port, address } = anchor.address() as AddressInfo;
+  const cli = runWithEmulators(`node -e "net.connect(${port}, '${address}').resume()"`, options);
+  const ended = once(cli, 'close').then(() => undefined);
+  const connected = new Promise<Socket>((resolve) => anchor.once('connection', resolve));
+  const tether = await Promise.race([connected, ended]).finally(() => anchor.close());
+  if (!tether) throw failureToStart();
 
   Object.assign(process.env, EMULATOR_ENVIRONMENT);
   return {
     stop() {
-      cli.stdin.destroy();
+      tether.destroy();
       return ended;
     },
   };
