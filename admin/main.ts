@@ -1,23 +1,40 @@
 import { initializeApp } from 'firebase-admin/app';
 
 import { Failure } from '@/contracts/failures';
+import { SECOND_MS } from '@/contracts/limits';
+import { paths } from '@/contracts/paths';
 import { createContext, type ServerContext } from '@/functions/src/core/context';
 import { SEALING_KEY_NAME } from '@/functions/src/core/sealing';
 import { createSipPhoneSystem } from '@/functions/src/phone-system/sip-phone-system.adapter';
 
 import { runAdmin } from './run-admin';
 
+const FIRST_ANSWER_MS = 15 * SECOND_MS;
 const { env } = process;
+
+/** The SDK would retry in silence for nearly a minute, and nothing can call it off. */
+function giveUpIfSilent({ db }: ServerContext): void {
+  const place = env.FIRESTORE_EMULATOR_HOST;
+  const advice = place ? `Is the emulator running at ${place}?` : 'Check the network connection.';
+  const timer = setTimeout(() => {
+    console.error(`Firestore does not answer. ${advice}`);
+    process.exit(1);
+  }, FIRST_ANSWER_MS);
+  const answered = (): void => clearTimeout(timer);
+  db.doc(paths.sealingKey).get().then(answered, answered);
+}
 
 function connect(projectId = env.GCLOUD_PROJECT || env.GOOGLE_CLOUD_PROJECT): ServerContext {
   if (!projectId) throw new Failure('invalid_request', 'Name the project: --project ID, or GCLOUD_PROJECT.');
   // The emulator needs no credentials, but Google's library would still ask a cloud metadata server for some.
   if (env.FIRESTORE_EMULATOR_HOST) env.METADATA_SERVER_DETECTION ??= 'none';
-  return createContext({
+  const context = createContext({
     app: initializeApp({ projectId }),
     phoneSystem: createSipPhoneSystem(),
     sealingKey: () => env[SEALING_KEY_NAME] ?? '',
   });
+  giveUpIfSilent(context);
+  return context;
 }
 
 // `npm run` moves to the repository's root, but file names are meant from where the command was typed.

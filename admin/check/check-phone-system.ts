@@ -6,7 +6,7 @@ import type { Extension } from '@/functions/src/extensions/extension.store';
 
 import { checkCertificate } from './certificate';
 
-export interface Finding {
+interface Finding {
   step: 'Certificate' | 'WebSocket' | 'Registration';
   ok: boolean;
   text: string;

@@ -46,12 +46,13 @@ function sections({ scan, open, manual }: WelcomeContent, pictureAddress: string
   return [...(scanning ?? []), ...(opening ?? []), element('h2', 'heading', manual.title), ...typing];
 }
 
-/** One page for mail programs, browsers and paper. It loads nothing from the network. */
+/** One page for mail programs, browsers and paper. It loads nothing, and stays light so that its code scans. */
 export function welcomePage(content: WelcomeContent, pictureAddress: string): string {
   return `<!doctype html>
 <html lang="${content.language}">
 <head>
 <meta charset="utf-8">
+<meta name="color-scheme" content="only light">
 <meta name="viewport" content="width=device-width,initial-scale=1">
 <title>${escaped(content.subject)}</title>
 <style>@media print{${PRINT_STYLES}}</style>

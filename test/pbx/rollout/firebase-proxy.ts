@@ -16,6 +16,11 @@ const ROUTES = {
   [`${region}-${projectId}.cloudfunctions.net`]: [ports.functions, `/${projectId}/${region}`],
 };
 
+export const toEmulators = (text: string) =>
+  text.replace(/https:\/\/([\w.-]+)/g, (address, name) =>
+    ROUTES[name] ? `http://${host}:${ROUTES[name].join('')}` : address,
+  );
+
 /** Lets a release build, which knows of no emulator, reach them over TLS. `hosts` is for a phone's network. */
 export async function startFirebaseProxy() {
   const server = createServer(testCertificate(), (incoming, response) => {

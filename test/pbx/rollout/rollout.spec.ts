@@ -10,7 +10,7 @@ import { withApp } from '../../support/app/app-phone';
 import { testCertificate } from '../../support/certificate';
 import { listen, temporaryFolder } from '../../support/processes';
 import { test as base, expect, expectConversation } from '../fixtures';
-import { startFirebaseProxy } from './firebase-proxy';
+import { startFirebaseProxy, toEmulators } from './firebase-proxy';
 import { typeCommand } from './terminal';
 
 const WEB_HOST = 'phone.example.com';
@@ -45,6 +45,14 @@ function commandsOfThePage() {
   return steps.replaceAll('\\\n', '').match(/^npm run admin .*/gm);
 }
 
+/** The running Asterisk keeps its own ports and certificate, and finds the hook on the emulator. */
+function install(asterisk, folder) {
+  const names = readdirSync(folder).filter((name) => name.includes('longcord'));
+  const files = names.map((name) => [name, toEmulators(readFileSync(path.join(folder, name), 'utf8'))]);
+  expect(String(files)).not.toContain('https://');
+  return asterisk.configure({ files: Object.fromEntries(files) });
+}
+
 test('following the rollout page leads from nothing to a call', async ({
   asterisk,
   releasePhone,
@@ -60,14 +68,7 @@ test('following the rollout page leads from nothing to a call', async ({
     const ours = line.replace(/wss:\S+/, asterisk.socketUrl).replaceAll('pbx.example.com', domain);
     const { code, stdout, stderr } = await typeCommand(ours, desk);
     expect(code, `${ours}\n${stdout}${stderr}`).toBe(0);
-    if (!line.includes('-- asterisk')) continue;
-    // The running Asterisk keeps its own ports and certificate.
-    const names = readdirSync(path.join(desk, 'asterisk-files', domain)).filter((name) =>
-      name.includes('longcord'),
-    );
-    await asterisk.configure({
-      files: Object.fromEntries(names.map((name) => [name, onDesk('asterisk-files', domain, name)])),
-    });
+    if (line.includes('-- asterisk')) await install(asterisk, path.join(desk, 'asterisk-files', domain));
   }
 
   const [frontDesk, sales] = await Promise.all([releasePhone(), releasePhone()]);
