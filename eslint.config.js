@@ -63,7 +63,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['test/**/*.{ts,tsx}'],
+    files: ['{test,bench}/**/*.{ts,tsx}'],
     // Jest's mock factories must use require, and Playwright's fixtures are written `({}, use) =>`.
     rules: {
       '@typescript-eslint/no-require-imports': 'off',

@@ -1,19 +1,16 @@
 import { createServer } from 'node:http';
 
-import sirv from 'sirv';
-
 import { startEmulators } from '@/dev/emulators/start-emulators';
 
 import { exportApp } from './app/export-app';
+import { serveFolder } from './app/serve-folder';
 import { testCertificate } from './certificate';
 import { listen } from './processes';
 
 const SERVICES = {
   emulators: () => startEmulators({ trustedCertificate: testCertificate().certificateFile }),
-  async app() {
-    const server = createServer(sirv(await exportApp(), { single: true, etag: true }));
-    return { address: `http://127.0.0.1:${await listen(server)}`, stop: () => server.close() };
-  },
+  app: () => exportApp().then(serveFolder),
+  minifiedApp: () => exportApp({ minified: true }).then(serveFolder),
 };
 
 /**

@@ -7,7 +7,6 @@ import { text } from 'node:stream/consumers';
 import { runExpo } from '@/dev/launcher/run-expo';
 
 const ROOT = path.join(__dirname, '../../..');
-const FOLDER = path.join(ROOT, 'dev/.build/web');
 const SOURCES =
   'app assets components constants contracts dev hooks plugins public src babel.config.js metro.config.js package-lock.json';
 const NOT_BUNDLED = /\/dev\/(\.\w+|android|ios|launcher|node_modules|pbx|seed)$/;
@@ -18,19 +17,29 @@ function filesIn(place: string): string[] {
   return readdirSync(place).flatMap((name) => filesIn(path.join(place, name)));
 }
 
-/** Gives the folder of a web export of the dev entry, which is made again only when a source has changed. */
-export async function exportApp() {
+/**
+ * Gives the folder of a production export of the dev entry, which is made again only when a source has changed.
+ * Tests take it unminified, so that a failure's stack has names in it.
+ */
+export async function exportApp({ minified = false } = {}) {
+  const folder = path.join(ROOT, 'dev/.build', minified ? 'web-minified' : 'web');
   const hash = createHash('sha1');
   const files = SOURCES.split(' ').flatMap((source) => filesIn(path.join(ROOT, source)));
   for (const file of files) hash.update(file).update(readFileSync(file));
-  const stamp = path.join(FOLDER, `${hash.digest('hex')}.sources`);
-  if (existsSync(stamp)) return FOLDER;
+  const stamp = path.join(folder, `${hash.digest('hex')}.sources`);
+  if (existsSync(stamp)) return folder;
 
-  rmSync(FOLDER, { recursive: true, force: true });
-  // Unminified, so that a failure's stack has names in it.
-  const expo = runExpo('export', '--platform', 'web', '--no-minify', '--output-dir', FOLDER);
+  rmSync(folder, { recursive: true, force: true });
+  const expo = runExpo(
+    'export',
+    '--platform',
+    'web',
+    '--output-dir',
+    folder,
+    ...(minified ? [] : ['--no-minify']),
+  );
   const [[code], ...output] = await Promise.all([once(expo, 'exit'), text(expo.stdout), text(expo.stderr)]);
   if (code !== 0) throw new Error(`The web export failed:\n${output.join('').slice(-3000)}`);
   writeFileSync(stamp, '');
-  return FOLDER;
+  return folder;
 }

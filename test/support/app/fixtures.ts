@@ -12,9 +12,11 @@ export const test = withPhones.extend({
 
   emulators: [async ({}, use) => use(await sharedService('emulators')), SLOW_START],
 
+  appService: ['app', { scope: 'worker', option: true }],
+
   appUrl: [
-    async ({}, use) => {
-      const [url] = await Promise.all([sharedService('app'), sharedService('emulators')]);
+    async ({ appService }, use) => {
+      const [url] = await Promise.all([sharedService(appService), sharedService('emulators')]);
       await use(url);
     },
     SLOW_START,
