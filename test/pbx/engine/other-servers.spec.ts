@@ -121,7 +121,9 @@ test('where Replaces is refused, a new peer connection takes over within the dia
   for (const number of ['202', '201'])
     peer.reply(await peer.next({ method: 'INVITE', uri: `sip:${number}@peer.test` }), 420);
 
-  expect(await answerInvite(peer, await peer.newMedia())).toMatchObject({ callId: dialog.callId });
+  const renewed = await peer.newMedia();
+  expect(await answerInvite(peer, renewed)).toMatchObject({ callId: dialog.callId });
+  await answerInvite(peer, renewed);
   await phone.next({ reconnecting: false });
   await expectConversation(phone, peer);
   expect(await phone.census()).toMatchObject({ connections: 1, players: 1 });

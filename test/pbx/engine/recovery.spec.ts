@@ -66,6 +66,23 @@ test('caller, callee and conference member outlast a new address and an outage',
   await Promise.all(Object.entries(roles).map(endure));
 });
 
+test('a transcoded call is heard both ways after each of several new addresses', async ({
+  asterisk,
+  newOutsideLine,
+  newRoamingExtension,
+}) => {
+  const [ada, client] = await Promise.all([newRoamingExtension(), newOutsideLine()]);
+  await ada.call(client.number);
+  await expectConversation(ada, client);
+  // Each peer connection numbers its packets from a random start, so one change proves little.
+  for (let changes = 0; changes < 4; changes++) {
+    ada.roaming.changeAddress();
+    await ada.next({ reconnecting: false });
+    await expectConversation(ada, client);
+  }
+  expect(await asterisk.cli('pjsip show channelstats')).toMatch(new RegExp(`${ada.number}-.* opus `));
+});
+
 test('a dropped socket costs no sound, key, hold or hang-up', async ({ newExtension, newOutsideLine }) => {
   const [ada, client] = await Promise.all([newExtension(), newOutsideLine()]);
   const withoutSocket = async (meanwhile) => {

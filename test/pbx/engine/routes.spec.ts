@@ -48,6 +48,8 @@ test('offers and answers hold each kind of candidate, and TURN carries a call pa
     const allocations = coturn.allocations();
     client.dial(ada.number);
     await expect.poll(coturn.allocations).toBe(allocations + 1);
+    // A ringing phone is silent, which takes a moment to hear: as long as a person takes to answer.
+    await expectHearing(ada, []);
     const taken = await answerNext(ada);
     await expectConversation(ada, client);
     expect(kindsIn(ada.sent(/^SIP\/2.0 200.*m=audio/s).at(-1))).toEqual(['host', 'relay', 'srflx']);

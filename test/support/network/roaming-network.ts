@@ -45,17 +45,13 @@ export async function startRoamingNetwork() {
     // RFC 2544 sets 198.18.0.0/15 aside for tests.
     const host = `${process.env.TEST_PARALLEL_INDEX ?? 0}.${(count++ % 250) + 1}`;
     const [own, translated] = [`198.18.${host}`, `198.19.${host}`];
+    run([...enter, ...ip], 'address flush dev wifi');
     run(ip, `route replace ${own} dev ${link}`, `route replace ${translated} via ${own} src ${server}`);
     setTable(
       'translate',
       `chain out { type nat hook postrouting priority 100; oifname wifi snat to ${translated}; }`,
     );
-    run(
-      [...enter, ...ip],
-      'address flush dev wifi',
-      `address add ${own}/32 dev wifi`,
-      `route replace ${server} dev wifi`,
-    );
+    run([...enter, ...ip], `address add ${own}/32 dev wifi`, `route replace ${server} dev wifi`);
   }
 
   /** Silently drops the packets that match any of these, both ways. With none, everything passes again. */

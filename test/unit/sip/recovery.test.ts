@@ -67,8 +67,22 @@ test('a rescue gathers again until it has an address, and replaces again until m
   });
   media.connects = true;
   expect((await acceptInvite()).headers.replaces).toContain(first.callId);
+  await acceptInvite();
   await events.next({ reconnecting: false });
   expect(media.microphones).toHaveLength(1);
+});
+
+test('a replacement begins in G.711, unless the server refuses that', async () => {
+  const { network, peer, place } = await registeredEngine();
+  await place();
+  loseNetwork(network);
+  const narrow = await peer.next({ method: 'INVITE' });
+  expect(narrow.body).toContain('SAVPF 0 8\r\n');
+  expect(narrow.body).not.toContain('opus');
+  peer.reply(narrow, 488);
+  const { headers, body } = await peer.next({ method: 'INVITE' });
+  expect(headers.replaces).toBe(narrow.headers.replaces);
+  expect(body).toContain('opus');
 });
 
 test('a hold that went down with the socket is asked again', async () => {

@@ -101,12 +101,13 @@ export abstract class Call implements CallCore {
     if (peer.number !== this.peer.number) this.tell({ type: 'peerChanged', peer: (this.peer = peer) });
   }
 
-  async moveTo(life: Lifetime, { media, number, headers, beforeLeaving }: Move): Promise<number> {
-    const leg = this.beginSuccessor(media);
+  async moveTo(life: Lifetime, move: Move): Promise<number> {
+    const leg = this.beginSuccessor(move.media);
+    leg.negotiation.beginsInG711 = move.beginsInG711 ?? false;
     const spare = life.keep(() => leg.life.end());
-    const status = await leg.dial(number, headers);
+    const status = await leg.dial(move.number, move.headers);
     spare();
-    beforeLeaving?.(status);
+    move.beforeLeaving?.(status);
     this.settleSuccessor(leg);
     return status;
   }

@@ -22,6 +22,7 @@ export interface Move {
   media: MediaPath;
   number: string;
   headers: string[];
+  beginsInG711?: boolean;
   /** Gets the final status while the old leg can still carry a message. */
   beforeLeaving?(status: number): void;
 }

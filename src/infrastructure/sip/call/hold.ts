@@ -36,7 +36,7 @@ export class Hold {
 
   private async ask() {
     const { call, wanted, agreed } = this;
-    // A new leg is held in a second step: one that begins on hold stays one-way on Asterisk.
+    // A new leg is held in a second step: Asterisk stops the music when it replaces one.
     const isSettled = wanted === agreed && wanted === call.leg.negotiation.holding;
     if (isSettled || this.isPaused || this.asking?.ended === false) return;
     const asking = (this.asking = call.leg.life.child());

@@ -9,6 +9,8 @@ import { Call } from './call';
 import type { CallSurroundings } from './call.types';
 import { KEY_HEADERS } from './keys';
 
+const ANSWER_WITHIN_MS = 2000;
+
 export class IncomingCall extends Call {
   private isTaken = false;
 
@@ -57,9 +59,9 @@ export class IncomingCall extends Call {
       extraHeaders: [`Contact: ${session.contact}`],
     });
     if (!isSuccess(status)) return status === STATUS.noSuchCall;
-    // Asterisk keeps the dialog of a call that it failed to cancel. Only an empty key press shows that nobody is there.
-    const { response } = await sendInDialog(session, 'INFO', { extraHeaders: KEY_HEADERS });
-    return response?.reason_phrase === 'Unhandled by dialog usages';
+    // Asterisk keeps the dialog of a call that it could not cancel, but leaves an empty key press in it unanswered.
+    const asked = sendInDialog(session, 'INFO', { extraHeaders: KEY_HEADERS });
+    return !(await Promise.race([asked, this.life.wait(ANSWER_WITHIN_MS)])) && !this.isTaken;
   }
 
   private gatherAhead() {

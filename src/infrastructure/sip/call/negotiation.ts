@@ -4,7 +4,7 @@ import { mayOffer, type Reply, type RTCSession, type SdpType, sendReinvite } fro
 import type { Lifetime } from '../lifetime';
 import type { MediaPath } from '../media/media-path';
 import { readRetryAfterMs } from '../wire/headers';
-import { createOriginStamp, isEncrypted, withHold } from '../wire/sdp';
+import { createOriginStamp, isEncrypted, withHold, withOnlyG711 } from '../wire/sdp';
 import { isSuccess, STATUS } from '../wire/statuses';
 
 const OFFER_TRIES = 4;
@@ -14,6 +14,7 @@ const BUSY_POLL_MS = 50;
 export class Negotiation {
   /** Whether our descriptions put the far end on hold. */
   holding = false;
+  beginsInG711 = false;
   isOffering = false;
   private hasRemote = false;
   private readonly stampOrigin = createOriginStamp();
@@ -33,6 +34,7 @@ export class Negotiation {
 
   async describeLocal(type: SdpType, media: MediaPath = this.media): Promise<string> {
     const sdp = this.stampOrigin(await this.orFail(media.describe(type), 'media_failed'));
+    if (this.beginsInG711 && !this.hasRemote) return withOnlyG711(sdp);
     return this.holding ? withHold(sdp) : sdp;
   }
 

@@ -23,15 +23,25 @@ export async function gatherAfresh(call: CallCore, life: Lifetime): Promise<Medi
   }
 }
 
-/** RFC 3891: a new dialog, with a new peer connection, takes the place of our own. */
-export async function replaceDialog(call: CallCore, life: Lifetime): Promise<boolean> {
+/**
+ * RFC 3891: a new dialog, with a new peer connection, takes the place of our own.
+ * It begins in G.711, so that Asterisk makes a new transcoder. The old one drops our packets as late
+ * whenever their random sequence numbers start lower than before: every other time.
+ */
+export async function replaceDialog(
+  call: CallCore,
+  life: Lifetime,
+  beginsInG711 = call.isAnswered,
+): Promise<boolean> {
   const dialog = call.leg.session && dialogName(call.leg.session);
   if (!dialog) return false;
+  const headers = replacesHeaders(dialog);
   const { extension } = call.line.registration;
   // A proxy needs the far end's number. Asterisk takes any that its dialplan knows, as it surely knows ours.
   for (const number of new Set([call.peer.number ?? extension, extension])) {
     const media = await gatherAfresh(call, life);
-    const status = await life.during(call.moveTo(life, { media, number, headers: replacesHeaders(dialog) }));
+    const status = await life.during(call.moveTo(life, { media, number, headers, beginsInG711 }));
+    if (status === STATUS.notAcceptable && beginsInG711) return replaceDialog(call, life, false);
     if (isSuccess(status) || status === STATUS.noSuchCall) return isSuccess(status);
   }
   return false;
@@ -43,8 +53,8 @@ export async function rescue(call: CallCore, life: Lifetime): Promise<void> {
   if (call.leg.session) acknowledge(call.leg.session);
   for (let round = 0; ; round++) {
     const renewed = !(await isReceiving(call, life)) && (await renewMedia(call, life));
-    // RFC 3261 §12.2: a plain re-INVITE tells the phone system which socket now reaches us.
-    if ((renewed || isSuccess(await call.leg.reinvite(life))) && (await connects(call, life))) return;
+    // A plain re-INVITE says which socket now reaches us (RFC 3261 §12.2), and offers every codec again.
+    if ((await connects(call, life)) && (isSuccess(await call.leg.reinvite(life)) || renewed)) return;
     await life.wait(BETWEEN_ROUNDS_MS * 2 ** round);
   }
 }

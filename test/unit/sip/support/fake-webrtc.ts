@@ -4,7 +4,8 @@ export const sdpOf = ({ direction = 'sendrecv', id = 1, kinds = ['host'] } = {})
   [
     'v=0',
     `o=- ${id} 2 IN IP4 127.0.0.1`,
-    'm=audio 9 UDP/TLS/RTP/SAVPF 0',
+    'm=audio 9 UDP/TLS/RTP/SAVPF 111 0 8',
+    'a=rtpmap:111 opus/48000/2',
     `a=fingerprint:sha-256 ${id}`,
     `a=${direction}`,
     ...kinds.map((kind) => `a=candidate:1 1 udp 1 192.0.2.1 9 typ ${kind}`),
