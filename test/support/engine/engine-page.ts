@@ -45,7 +45,8 @@ engine.onLine(report);
 globalThis.engine = {
   ...engine,
   census,
-  gathered: () => [...connections].at(-1).localDescription?.sdp ?? '',
+  gathered: () =>
+    [...connections].find((each) => each.signalingState !== 'closed')?.localDescription?.sdp ?? '',
   /** The directory is every three-digit number. */
   register: (registration) =>
     engine.register({ ...registration, mayFollowTransfer: (number) => number.length === 3 }),

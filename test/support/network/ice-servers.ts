@@ -17,19 +17,14 @@ export async function startCoturn() {
     randomUUID(),
     temporaryFolder('turn'),
   ];
-  const settings = `-n -v --no-cli --no-tls --no-dtls --log-file=stdout --pidfile=${folder}/pid --db=${folder}/db
+  const settings = `-n --no-cli --no-tls --no-dtls --log-file=stdout --pidfile=${folder}/pid --db=${folder}/db
     --listening-ip=${address} --relay-ip=${address} --listening-port=${port} --relay-threads=1
     --use-auth-secret --static-auth-secret=${secret} --realm=longcord.test
     --denied-peer-ip=0.0.0.0-255.255.255.255 --allowed-peer-ip=${address}`;
-  const { stop, output } = await startProgram(
-    'turnserver',
-    settings.split(/\s+/),
-    /SQLite DB connection success/,
-  );
+  const { stop } = await startProgram('turnserver', settings.split(/\s+/), /SQLite DB connection success/);
 
   return {
     stop,
-    allocations: () => output().split('ALLOCATE processed, success').length - 1,
     /** What the functions would give a phone at that time. */
     iceServers(transport: 'udp' | 'tcp', now = Date.now()) {
       const [domain, sealer] = ['longcord.test', createSealer(() => secret)];

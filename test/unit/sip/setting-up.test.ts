@@ -104,6 +104,15 @@ describe('unencrypted media', () => {
   });
 });
 
+test('a caller with a percent sign, who sends a malformed request, can still be hung up on', async () => {
+  const { engine, peer, take } = await registeredEngine();
+  const { callId, dialog } = await take({ from: '<sip:100%25@peer.test>' });
+  expect(await dialog.ask('NOTIFY')).toMatchObject({ status: 400 });
+  engine.hangup(callId);
+  expect((await peer.next({ method: 'BYE' })).headers.to).toContain('sip:100%25@');
+  expectNothingOpen();
+});
+
 test('an INVITE with no offer gets ours', async () => {
   const { engine, ring } = await registeredEngine();
   const { callId, dialog, response } = await ring({ body: '' });

@@ -63,7 +63,11 @@ export class Leg {
     return status;
   }
 
-  receive({ session }: Invitation): void {
+  receive({ session, request }: Invitation): void {
+    // JsSIP unescapes a user part twice, so a caller with a percent sign would make our BYE throw.
+    for (const { uri } of [request.from, request.parseHeader<typeof request.from>('Contact')]) {
+      uri.user &&= uri.user.replace(/%/g, '%25');
+    }
     this.attach(session);
     session.on('failed', (event) => this.end(reasonOfUnanswered(event)));
   }

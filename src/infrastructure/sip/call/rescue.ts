@@ -25,8 +25,8 @@ export async function gatherAfresh(call: CallCore, life: Lifetime): Promise<Medi
 
 /**
  * RFC 3891: a new dialog, with a new peer connection, takes the place of our own.
- * It begins in G.711, so that Asterisk makes a new transcoder. The old one drops our packets as late
- * whenever their random sequence numbers start lower than before: every other time.
+ * It begins in G.711, so that Asterisk makes a new transcoder. In Debian's build the old one drops
+ * our packets whenever their random sequence numbers start lower than before: every other time.
  */
 export async function replaceDialog(
   call: CallCore,

@@ -52,7 +52,13 @@ export async function loadUserAgent(
 
   return {
     ua,
-    receive: (message) => socket.ondata(message),
+    receive(message) {
+      try {
+        socket.ondata(message);
+      } catch {
+        // JsSIP throws on some malformed messages, which on a phone would close the app.
+      }
+    },
     setLogin({ username, password, displayName }) {
       // JsSIP prefers the digest that it made of the last password.
       ua.set('ha1', '');

@@ -6,8 +6,6 @@ export type IceServers = LineSettings['iceServers'];
 
 /** Counted from the start of gathering. A later candidate still works, as peer-reflexive (RFC 8445 §7.3.1.3). */
 const EVERY_KIND_WITHIN_MS = 350;
-/** Candidates that were gathered ahead still reach the description one by one. */
-const POOL_HANDOVER_MS = 50;
 /** With no candidate at all there is nothing to send, so a slow device or relay gets longer. */
 const ANY_KIND_WITHIN_MS = 3000;
 
@@ -44,7 +42,7 @@ export function gatheredDescription(
     };
     connection.addEventListener('icecandidate', check);
     waiting.keep(() => connection.removeEventListener('icecandidate', check));
-    waiting.after(Math.max(startedAt + EVERY_KIND_WITHIN_MS - Date.now(), POOL_HANDOVER_MS), settleFor(['']));
+    waiting.after(Math.max(startedAt + EVERY_KIND_WITHIN_MS - Date.now(), 0), settleFor(['']));
     waiting.after(ANY_KIND_WITHIN_MS, settleFor([]));
     check();
   });

@@ -1,7 +1,7 @@
 import type { SdpType } from '../jssip-internals';
 import { Lifetime } from '../lifetime';
 import type { WebRtc } from '../platform.types';
-import { isHolding } from '../wire/sdp';
+import { isHolding, withoutCandidates } from '../wire/sdp';
 import { gatheredDescription, hasCandidate, type IceServers } from './ice-gathering';
 import { type MediaStats, NO_STATS, summarize } from './media-stats';
 
@@ -14,7 +14,7 @@ export class MediaPath {
   private microphone: MediaStreamTrack | null = null;
   private audible = true;
   private firstOffer?: Promise<string>;
-  private previewed?: Promise<void>;
+  private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(
     private readonly webRtc: WebRtc,
@@ -40,11 +40,16 @@ export class MediaPath {
     this.describe('offer').catch(() => undefined);
   }
 
-  /** Gathers while the phone rings. Setting the answer too would start an iPhone's microphone. */
+  /**
+   * Gathers while the phone rings, by a trial answer; a candidate pool is thrown away when one answers.
+   * It is inactive, or an iPhone would start its microphone, and it knows no address to contact.
+   */
   prepareAnswer(offer: string): void {
     if (this.made) return;
-    this.previewed = this.accept('offer', offer);
-    this.previewed.catch(() => undefined);
+    this.inTurn(async (connection) => {
+      await this.setRemote('offer', withoutCandidates(offer), 'inactive');
+      await connection.setLocalDescription(await connection.createAnswer());
+    }).catch(() => undefined);
   }
 
   async describe(type: SdpType): Promise<string> {
@@ -52,25 +57,18 @@ export class MediaPath {
     if (type === 'answer') return this.apply(await connection.createAnswer());
     // A later offer is applied only with its answer, so a refusal leaves nothing to roll back.
     if (connection.remoteDescription) return (await connection.createOffer()).sdp ?? '';
-    if (!this.audio) this.use(connection.addTransceiver('audio', { direction: 'sendrecv' }));
+    this.audio ??= connection.addTransceiver('audio', { direction: 'sendrecv' });
     await (this.firstOffer ??= connection.createOffer().then((offer) => this.apply(offer)));
     return connection.localDescription?.sdp ?? '';
   }
 
-  async accept(type: SdpType, sdp: string): Promise<void> {
-    const { connection, previewed } = this;
-    this.previewed = undefined;
-    if (previewed) return previewed;
-
-    const isFirst = !connection.remoteDescription;
-    if (type === 'answer' && !isFirst) await connection.setLocalDescription(await connection.createOffer());
-    await connection.setRemoteDescription({ type, sdp });
-    for (const transceiver of connection.getTransceivers()) {
-      if (!this.audio && transceiver.receiver.track.kind === 'audio') this.use(transceiver);
-      else if (transceiver !== this.audio) transceiver.direction = 'inactive';
-    }
-    if (!this.audio) throw new Error('The offer holds no audio.');
-    if (isFirst) this.life.keep(this.webRtc.play(this.audio.receiver.track));
+  accept(type: SdpType, sdp: string): Promise<void> {
+    return this.inTurn(async (connection) => {
+      if (type === 'answer' && connection.remoteDescription) {
+        await connection.setLocalDescription(await connection.createOffer());
+      }
+      await this.setRemote(type, sdp, 'sendrecv');
+    });
   }
 
   setAudio(microphone: MediaStreamTrack | null, audible: boolean): void {
@@ -96,17 +94,31 @@ export class MediaPath {
     const connection = this.webRtc.createConnection({
       // react-native-webrtc rewrites these objects, and the store's are frozen.
       iceServers: this.iceServers.map((server) => ({ ...server })),
-      iceCandidatePoolSize: 1,
     });
     this.madeAt = Date.now();
     this.life.keep(() => connection.close());
     return (this.made = connection);
   }
 
-  private use(audio: RTCRtpTransceiver) {
-    audio.direction = 'sendrecv';
-    this.audio = audio;
+  /** A 200 can arrive while its 183 is still being applied. */
+  private async inTurn(step: (connection: RTCPeerConnection) => Promise<void>) {
+    const { connection } = this;
+    const turn = this.lastTurn.then(() => step(connection));
+    this.lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  private async setRemote(type: SdpType, sdp: string, direction: RTCRtpTransceiverDirection) {
+    const { connection } = this;
+    const isFirst = !connection.remoteDescription;
+    await connection.setRemoteDescription({ type, sdp });
+    const all = connection.getTransceivers();
+    const audio = (this.audio ??= all.find(({ receiver }) => receiver.track.kind === 'audio'));
+    if (!audio) throw new Error('The offer holds no audio.');
+    for (const other of all) if (other.direction === 'recvonly') other.direction = 'inactive';
+    audio.direction = direction;
     this.setAudio(this.microphone, this.audible);
+    if (isFirst) this.life.keep(this.webRtc.play(audio.receiver.track));
   }
 
   private async apply(description: RTCSessionDescriptionInit) {

@@ -9,6 +9,9 @@ export const isHolding = (sdp: string): boolean => /^a=(sendonly|inactive)\b/m.t
 export const withHold = (sdp: string): string =>
   sdp.replace(/^a=sendrecv\b/gm, 'a=sendonly').replace(/^a=recvonly\b/gm, 'a=inactive');
 
+export const withoutCandidates = (sdp: string): string =>
+  sdp.replace(/^a=(candidate:|end-of-candidates).*\r\n/gm, '');
+
 /** RFC 3551 §6: payload types 0 and 8. */
 export const withOnlyG711 = (sdp: string): string =>
   sdp.replace(/^(m=audio \S+ \S+) .*/m, '$1 0 8').replace(/^a=(rtpmap|fmtp|rtcp-fb):(?![08] ).*\r\n/gm, '');
