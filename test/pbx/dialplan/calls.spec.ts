@@ -71,6 +71,16 @@ test('a silent hook does not keep a call from going through', async ({
   await expectConversation(caller, desk);
 });
 
+async function callUntilMobileIsAsked({ asterisk, hook, newOutsideLine }) {
+  const [caller, mobile] = [await newOutsideLine(), await newOutsideLine()];
+  hook.answers.ring = () => ({ verdict: 'ring_or_mobile' });
+  hook.answers.mobile = () => ({ verdict: 'dial', number: mobile.number, callerId: '+12025550101' });
+  caller.dial('201');
+  await expect.poll(asterisk.channels).toContainEqual(expect.stringContaining('!Read!'));
+  expect(caller.state()).toBe('calling');
+  return [caller, mobile];
+}
+
 for (const [behaviour, act] of [
   ['hangs up', (mobile) => mobile.hangUp()],
   ['presses 2', (mobile) => mobile.press('2')],
@@ -81,19 +91,31 @@ for (const [behaviour, act] of [
     newOutsideLine,
   }) => {
     await asterisk.configure({ mailboxes: ['201'] });
-    const [caller, mobile] = [await newOutsideLine(), await newOutsideLine()];
-    hook.answers.ring = () => ({ verdict: 'ring_or_mobile' });
-    hook.answers.mobile = () => ({ verdict: 'dial', number: mobile.number, callerId: '+12025550101' });
-
-    caller.dial('201');
-    await expect.poll(asterisk.channels).toContainEqual(expect.stringContaining('!Read!'));
-    expect(caller.state()).toBe('calling');
+    const [, mobile] = await callUntilMobileIsAsked({ asterisk, hook, newOutsideLine });
     act(mobile);
 
     await expect.poll(asterisk.channels).toContainEqual(expect.stringContaining('!VoiceMail!201@default'));
     await expect.poll(() => hook.asked('missed')).toMatchObject([{ reason: 'phone_unreachable' }]);
   });
 }
+
+test('a call that the mobile takes is missed only if the caller left before the 1', async ({
+  asterisk,
+  hook,
+  newOutsideLine,
+}) => {
+  const [caller, mobile] = await callUntilMobileIsAsked({ asterisk, hook, newOutsideLine });
+  mobile.press('1');
+  await caller.reaches('talking').then(caller.hangUp);
+  await expect.poll(asterisk.channels).toEqual([]);
+  expect(hook.asked('missed')).toEqual([]);
+
+  const [impatient, lateMobile] = await callUntilMobileIsAsked({ asterisk, hook, newOutsideLine });
+  impatient.hangUp();
+  await impatient.reaches('idle');
+  lateMobile.press('1');
+  await expect.poll(() => hook.asked('missed')).toMatchObject([{ from: impatient.number }]);
+});
 
 test('a caller who is transferred to nobody comes back', async ({
   asterisk,

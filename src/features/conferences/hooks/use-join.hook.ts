@@ -13,7 +13,7 @@ export function useJoin({ saved }: ShownConference): { join(): void; canCall: bo
   const { dialplan } = useAppSelector(selectCompany).features;
   const roomCallId = useAppSelector(
     (state) =>
-      selectLiveCalls(state).find(({ dialled }) => dialled && dialled.number === saved?.channelId)?.id,
+      selectLiveCalls(state).find(({ dialled }) => dialled && dialled.peerNumber === saved?.channelId)?.id,
   );
 
   const join = (): void => {
