@@ -6,7 +6,7 @@ import { DAY_MS, LIMITS, MINUTE_MS, TIMING } from './limits';
 /** How far ahead a room can be booked. */
 export const BOOKING_HORIZON_MS = 2 * 366 * DAY_MS;
 
-export const pinField = z.string().check(z.regex(/^\d{4,8}$/));
+const pinField = z.string().check(z.regex(/^\d{4,8}$/));
 
 const participantSchema = z.union([
   z.strictObject({ colleagueId: idField }),
