@@ -34,9 +34,9 @@ export async function exportApp({ minified = false } = {}) {
     'export',
     '--platform',
     'web',
+    ...(minified ? [] : ['--no-minify']),
     '--output-dir',
     folder,
-    ...(minified ? [] : ['--no-minify']),
   );
   const [[code], ...output] = await Promise.all([once(expo, 'exit'), text(expo.stdout), text(expo.stderr)]);
   if (code !== 0) throw new Error(`The web export failed:\n${output.join('').slice(-3000)}`);
