@@ -9,22 +9,6 @@ import { startSignedIn } from './start-signed-in';
 
 export const CLIENT_NUMBER = '+12025550123';
 
-export const pastCall = (changes = {}) => ({
-  id: 'past',
-  ownerId: 'me',
-  direction: 'in',
-  peerNumber: CLIENT_NUMBER,
-  peerName: null,
-  state: 'missed',
-  startedAt: 1000,
-  answeredAt: null,
-  endedAt: 2000,
-  durationSec: 0,
-  reason: 'not_answered',
-  quality: null,
-  ...changes,
-});
-
 export function portsWithPeople() {
   const ports = createFakePorts();
   ports.server.put('directory', [

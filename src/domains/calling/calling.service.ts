@@ -7,9 +7,9 @@ import { selectPersonByNumber } from '../directory/directory.selectors';
 import { peerOf } from '../history/history.rules';
 import { alertRaised, type AlertCodes } from '../shared/alerts.slice';
 import type { Selector, Thunk } from '../shared/store.types';
-import { selectOnline } from '../shared/surroundings.slice';
+import { selectForeground, selectOnline } from '../shared/surroundings.slice';
 import { MOST_CALLS } from './calling.rules';
-import { selectLineStatus, selectLiveCall, selectLiveCalls } from './calling.selectors';
+import { selectLineStatus, selectLiveCall, selectLiveCalls, selectOnCall } from './calling.selectors';
 import { happened } from './calling.slice';
 import type { CallsEvent } from './calling.types';
 
@@ -36,6 +36,9 @@ const selectCallsObstacle: Selector<Obstacle> = (state) => {
   return calls.length >= MOST_CALLS ? 'tooManyCalls' : null;
 };
 
+/** Another call must go on hold at once, and off screen there is no next frame to wait for. */
+const selectMayYield: Selector<boolean> = (state) => selectForeground(state) && !selectOnCall(state);
+
 /** By the company's rules, and the emergency numbers of the country that this phone is set to. */
 export const readDialled =
   (typed: string): Thunk<Dialled> =>
@@ -61,7 +64,8 @@ const dial =
     if (afterAnswer) engine.sendDtmf(callId, afterAnswer);
 
     const peer = peerOf(number, options.peerName ?? selectPersonByNumber(state, number)?.name);
-    dispatch(happened({ type: 'placed', callId, peer, consultFor: options.consultFor ?? null }));
+    const consultFor = options.consultFor ?? null;
+    dispatch(happened({ type: 'placed', callId, peer, consultFor }, { yields: selectMayYield(state) }));
     for (const event of early) dispatch(happened(event));
     return callId;
   };
@@ -130,8 +134,9 @@ export const takeCall =
     for (const other of selectLiveCalls(getState())) {
       if (other !== call && other.state === 'connecting') engine.hangup(other.id);
     }
+    const yields = selectMayYield(getState());
     if (!call.taken) engine.answer(callId);
-    dispatch(happened({ type: 'taken', callId }));
+    dispatch(happened({ type: 'taken', callId }, { yields }));
   };
 
 export const playKey =

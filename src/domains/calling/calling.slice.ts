@@ -1,4 +1,10 @@
-import { createSlice, original, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  original,
+  SHOULD_AUTOBATCH,
+  type PayloadAction,
+  type WithSlice,
+} from '@reduxjs/toolkit';
 
 import { advance, NO_CALLS } from './calling.rules';
 import type { CallsEvent } from './calling.types';
@@ -8,7 +14,11 @@ export const callingSlice = createSlice({
   initialState: NO_CALLS,
   reducers: {
     happened: {
-      prepare: (event: CallsEvent) => ({ payload: { event, at: Date.now() } }),
+      /** With `yields`, the state changes at once but screens hear of it at the next frame, after the engine's work. */
+      prepare: (event: CallsEvent, { yields = false }: { yields?: boolean } = {}) => ({
+        payload: { event, at: Date.now() },
+        meta: { [SHOULD_AUTOBATCH]: yields },
+      }),
       reducer: (calls, { payload }: PayloadAction<{ event: CallsEvent; at: number }>) =>
         advance(original(calls) ?? calls, payload.event, payload.at),
     },

@@ -149,8 +149,6 @@ export const calls = {
     deleted: 'Call deleted',
     undo: 'Undo',
     details: 'Call details',
-    choose: 'Choose a call',
-    chooseHint: 'Its time, length and quality appear here.',
     time: 'Time',
     length: 'Length',
     result: 'Result',

@@ -144,8 +144,6 @@ export const calls: typeof english = {
     deleted: 'Llamada eliminada',
     undo: 'Deshacer',
     details: 'Detalles de la llamada',
-    choose: 'Elige una llamada',
-    chooseHint: 'Aquí verás su hora, duración y calidad.',
     time: 'Hora',
     length: 'Duración',
     result: 'Resultado',

@@ -4,16 +4,17 @@ import { Dimensions } from 'react-native';
 import { selectUnseenMissedCount } from '@/src/domains/history/history.selectors';
 import { CallsScreen } from '@/src/features/calls';
 
-import { CLIENT_NUMBER, pastCall, portsWithPeople } from '../../support/calling-phone';
+import { CLIENT_NUMBER, portsWithPeople } from '../../support/calling-phone';
+import { aCall } from '../../support/sample-calls';
 import { button, happen, showPhone, tap } from './show-phone';
 
 const talked = { state: 'ended', reason: 'hung_up', answeredAt: 1, durationSec: 151 };
 const quality = { lossPercent: 0.4, jitterMs: 12, roundTripMs: 85 };
 const CALLS = [
-  pastCall({ id: 'a', startedAt: 4000, direction: 'out', peerNumber: '+442079460018', ...talked, quality }),
-  pastCall({ id: 'b', startedAt: 3000, reason: 'phone_unreachable' }),
-  pastCall({ id: 'c', startedAt: 2000, peerNumber: '', reason: 'do_not_disturb' }),
-  pastCall({ id: 'd', startedAt: 1000, peerNumber: '201', state: 'ended', reason: 'answered_elsewhere' }),
+  aCall('a', { startedAt: 4000, direction: 'out', peerNumber: '+442079460018', ...talked, quality }),
+  aCall('b', { startedAt: 3000, reason: 'phone_unreachable' }),
+  aCall('c', { startedAt: 2000, peerNumber: '', reason: 'do_not_disturb' }),
+  aCall('d', { startedAt: 1000, peerNumber: '201', state: 'ended', reason: 'answered_elsewhere' }),
 ];
 
 function showCalls(calls = CALLS, width = 390) {
@@ -54,7 +55,11 @@ test('a long press deletes, and Undo brings the call back', async () => {
 
 test('when wide, details stand beside the list, and an unknown number can be saved', async () => {
   const phone = await showCalls(CALLS, 1100);
-  await happen(() => fireEvent.press(screen.getAllByRole('button', { name: 'Call details' })[0]));
+  const open = (row) =>
+    happen(() => fireEvent.press(screen.getAllByRole('button', { name: 'Call details' })[row]));
+  await open(1);
+  expect(screen.getByText(/closed, paused or offline/)).toBeOnTheScreen();
+  await open(0);
   expect(rows()).toHaveLength(4);
   expect(screen.getByText(/Good quality\s0.4% loss, 12 ms jitter, 85 ms round trip/)).toBeOnTheScreen();
   await happen(() => phone.device.setOnline(false));
@@ -76,9 +81,7 @@ test('with no calls it says so, and voicemail is one tap away', async () => {
 });
 
 test('of 10,000 calls it draws only a screenful', async () => {
-  await showCalls(
-    Array.from({ length: 10_000 }, (_, index) => pastCall({ id: `c${index}`, startedAt: index })),
-  );
+  await showCalls(Array.from({ length: 10_000 }, (_, index) => aCall(`c${index}`, { startedAt: index })));
   expect(rows().length).toBeGreaterThan(5);
   expect(rows().length).toBeLessThan(40);
 });

@@ -5,7 +5,8 @@ import { selectUnseenMissedCount } from '@/src/domains/history/history.selectors
 import { deleteCall, markMissedCallsSeen } from '@/src/domains/history/history.service';
 import { enqueue } from '@/src/domains/outbox/outbox.service';
 
-import { pass, pastCall, startPhone } from '../../support/calling-phone';
+import { pass, startPhone } from '../../support/calling-phone';
+import { aCall } from '../../support/sample-calls';
 
 let phone;
 beforeEach(async () => {
@@ -40,7 +41,7 @@ test('a missed call is counted and announced until it is seen, unless its notice
 });
 
 test('a call that came while the phone was unreachable is there once, and stays deleted', async () => {
-  const call = pastCall({ reason: 'phone_unreachable' });
+  const call = aCall('past', { reason: 'phone_unreachable' });
   await restart(() =>
     phone.server.put('notices', [{ id: 'n1', kind: 'missed_call', createdAt: Date.now(), call }]),
   );
@@ -78,7 +79,7 @@ test('of two reports of one call, the one that knows more wins in either order',
     { reason: 'declined' },
     { reason: 'answered_elsewhere' },
     { reason: 'hung_up', answeredAt: 1500 },
-  ].map(pastCall);
+  ].map((report) => aCall('same', report));
   rising.forEach((report, rank) => {
     expect(rising.map((known) => tellsMore(report, known))).toEqual(rising.map((_, other) => rank > other));
   });

@@ -51,6 +51,8 @@ const step = fc.record({
 });
 
 function expectSoundState(phone) {
+  // Any action delivers the changes that were waiting for a frame.
+  phone.dispatch({ type: 'frame' });
   const live = phone.select(selectLiveCalls);
   expect(live.map(({ id }) => id)).toEqual([...phone.engine.calls.keys()]);
   expect(phone.select(selectOnCall)).toBe(live.some(({ taken }) => taken));

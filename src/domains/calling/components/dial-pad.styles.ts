@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { FONTS, type Theme } from '@/constants/theme';
 
-const heightOf = (rows: number) => ({ flexBasis: rows * 54, maxHeight: rows * 86 });
+const heightOf = (rows: number) => ({ flexBasis: rows * 52, maxHeight: rows * 86 });
 
 export const dialPadStyles = ({ colors, radius, mode }: Theme) =>
   StyleSheet.create({
@@ -16,7 +16,7 @@ export const dialPadStyles = ({ colors, radius, mode }: Theme) =>
     },
     keysAlone: heightOf(4),
     row: { flex: 1, flexDirection: 'row' },
-    cell: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 3 },
+    cell: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 2 },
     key: {
       flex: 1,
       maxHeight: 72,

@@ -34,27 +34,32 @@ export function CallControls({ call, onOpen }: { call: Call; onOpen(panel: CallP
       />
       <CallControl icon="keypad" label={words.keys} onPress={() => onOpen('keys')} />
       <CallControl {...speaker} />
-      <CallControl
-        icon={isHeld ? 'play' : 'pause'}
-        label={isHeld ? words.resume : words.hold}
-        on={isHeld}
-        disabled={disabled}
-        onPress={() =>
-          isHeld ? dispatch(takeCall(callId)) : dispatch(happened({ type: 'holdAsked', callId }))
-        }
-      />
-      <CallControl
-        icon="arrow-redo"
-        label={words.transfer}
-        disabled={disabled || call.consultFor !== null}
-        onPress={() => onOpen('transfer')}
-      />
-      <CallControl
-        icon="person-add"
-        label={words.addCall}
-        disabled={disabled}
-        onPress={() => onOpen('addCall')}
-      />
+      {/* While a colleague is asked, Swap, Take back and Complete transfer stand in for these. */}
+      {(call.consultFor === null || isHeld) && (
+        <>
+          <CallControl
+            icon={isHeld ? 'play' : 'pause'}
+            label={isHeld ? words.resume : words.hold}
+            on={isHeld}
+            disabled={disabled}
+            onPress={() =>
+              isHeld ? dispatch(takeCall(callId)) : dispatch(happened({ type: 'holdAsked', callId }))
+            }
+          />
+          <CallControl
+            icon="arrow-redo"
+            label={words.transfer}
+            disabled={disabled}
+            onPress={() => onOpen('transfer')}
+          />
+          <CallControl
+            icon="person-add"
+            label={words.addCall}
+            disabled={disabled}
+            onPress={() => onOpen('addCall')}
+          />
+        </>
+      )}
     </View>
   );
 }

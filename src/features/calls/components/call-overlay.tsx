@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useDialogs } from '@/components/ui/dialog/dialog-host';
+import { DialogHost } from '@/components/ui/dialog/dialog-host';
 import { THEMES } from '@/constants/theme';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { ThemeContext } from '@/hooks/use-theme.hook';
@@ -26,26 +26,24 @@ function CallScreens(): ReactNode {
   const outcome = useAppSelector(selectOutcome);
   const styles = useStyles(callFrameStyles);
   const words = useText().calls;
-  const dialogs = useDialogs();
+  const callId = (ringing ?? current)?.id;
   const frame = useRef<View>(null);
 
   useEffect(() => {
-    // Neither may stand between the user and Answer, or outlive the call that it was about.
-    Keyboard.dismiss();
-    dialogs.dismiss();
     // The frame, not a button: the user may be in the middle of typing a space.
     frame.current?.focus();
-  }, [dialogs, ringing?.id, current?.id]);
+  }, [ringing?.id, current?.id]);
 
   const choose = (): ReactNode => {
-    if (ringing) return <IncomingCallScreen key={ringing.id} call={ringing} current={current} />;
-    if (current) return <InCallScreen key={current.id} call={current} />;
+    if (ringing) return <IncomingCallScreen call={ringing} current={current} />;
+    if (current) return <InCallScreen call={current} />;
     return outcome && <CallEndedScreen call={outcome} />;
   };
 
   return (
     <View ref={frame} role="dialog" aria-label={words.screen} tabIndex={-1} style={styles.overlay}>
-      {choose()}
+      {/* A call's own questions are dark too, and go when another call takes the screen. */}
+      <DialogHost key={callId}>{choose()}</DialogHost>
     </View>
   );
 }

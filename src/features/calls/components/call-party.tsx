@@ -19,6 +19,7 @@ interface CallPartyProps {
 }
 
 const PULSE_MS = 1500;
+const SHORT_NAME_LENGTH = 18;
 
 /** With reduced motion, Reanimated goes straight to the end of the pulse, where it is invisible. */
 function PulsingRing(): ReactNode {
@@ -37,6 +38,7 @@ export function CallParty({ call, crowded }: CallPartyProps): ReactNode {
   const { title, detail, avatar } = useCallWords(call);
   const isRoomy = useIsRoomy();
   const isBrief = crowded && !isRoomy;
+  const smallVariant = title.length > SHORT_NAME_LENGTH ? 'heading' : 'title';
   const rings = !call.taken || (call.state === 'connecting' && call.ringback !== null);
 
   return (
@@ -49,7 +51,7 @@ export function CallParty({ call, crowded }: CallPartyProps): ReactNode {
       )}
       <AppText
         role="heading"
-        variant={isRoomy ? 'headline' : 'title'}
+        variant={isRoomy ? 'headline' : smallVariant}
         centered
         numberOfLines={isBrief ? 1 : 2}
         maxFontSizeMultiplier={1.3}

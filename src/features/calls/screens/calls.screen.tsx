@@ -3,7 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner/banner';
-import { EmptyState } from '@/components/ui/empty-state/empty-state';
 import { FilterPills } from '@/components/ui/filter-pills/filter-pills';
 import { ListPage } from '@/components/ui/list-page/list-page';
 import type { CallRecord } from '@/contracts/calls';
@@ -29,9 +28,6 @@ import { CallRow } from '../components/call-row';
 import { OlderCalls } from '../components/older-calls';
 import { useDeleteCall } from '../hooks/use-delete-call.hook';
 
-/** By default the list holds its place, which would hide a new call above the top row. */
-const SHOW_NEW_ROWS = { disabled: true };
-
 function useMarkSeen(): void {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
@@ -54,7 +50,7 @@ export function CallsScreen(): ReactNode {
   const [filter, setFilter] = useState<'all' | 'missed'>('all');
   const [openId, setOpenId] = useState('');
   const records = useAppSelector(filter === 'all' ? selectHistory : selectMissedCalls);
-  const opened = useAppSelector((state) => (isWide ? selectCalls(state)[openId] : undefined));
+  const opened = useAppSelector((state) => (isWide ? (selectCalls(state)[openId] ?? records[0]) : undefined));
   const unheard = useAppSelector(selectVoicemailCount);
   const { serviceCodes } = useAppSelector(selectCompany);
   const { call, canCall } = usePlaceCall();
@@ -105,22 +101,16 @@ export function CallsScreen(): ReactNode {
           />
         </>
       }
-      detail={
-        opened ? (
-          <CallDetail call={opened} />
-        ) : (
-          <EmptyState icon="information-circle-outline" title={words.choose} hint={words.chooseHint} />
-        )
-      }
+      detail={opened && <CallDetail call={opened} />}
     >
       {records.length === 0 ? (
         <EmptyList collection="calls" icon="call-outline" {...empty} />
       ) : (
         <FlashList
-          key={filter}
+          // A new call starts the list afresh, so that it is in view and first for the keyboard too.
+          key={`${filter} ${records[0]?.id}`}
           data={records}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={SHOW_NEW_ROWS}
           onEndReached={() => dispatch(loadOlderCalls())}
           ListFooterComponent={OlderCalls}
           renderItem={({ item }) => (

@@ -3,12 +3,19 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/app-text/app-text';
 import { countryOf, formatNumber, type Dialled } from '@/contracts/dialling';
 import { useStyles } from '@/hooks/use-styles.hook';
+import { usePresence } from '@/src/domains/directory/components/use-presence.hook';
 import { selectRegion } from '@/src/domains/directory/directory.selectors';
 import { usePeer } from '@/src/domains/history/components/use-peer.hook';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
 import { keypadStyles } from '../screens/keypad.styles';
+
+function PresenceWord({ colleagueId }: { colleagueId: string }): ReactNode {
+  const words = useText().contacts.presence;
+  const presence = usePresence(colleagueId);
+  return presence && ` · ${words[presence.state]}`;
+}
 
 /** Says what the typed number will reach. */
 export function Destination({ dialled }: { dialled: Dialled }): ReactNode {
@@ -45,6 +52,7 @@ export function Destination({ dialled }: { dialled: Dialled }): ReactNode {
       style={styles.destination}
     >
       {describe()}
+      {dialled.kind === 'extension' && person && <PresenceWord colleagueId={person.id} />}
     </AppText>
   );
 }

@@ -30,7 +30,7 @@ interface SuggestionsProps {
 }
 
 const MOST_SHOWN = 8;
-const AVATAR_SIZE = 34;
+const AVATAR_SIZE = 36;
 
 function Match({ person, onFill }: { person: Person; onFill(text: string): void }): ReactNode {
   const styles = useStyles(keypadStyles);
@@ -62,9 +62,10 @@ export function Suggestions({ typed, dialled, onFill }: SuggestionsProps): React
   const toast = useToast();
   const searched = useDeferredValue(typed);
   const matches = useAppSelector((state) => selectNumberMatches(state, typed && searched));
-  const newNumber = useAppSelector((state) =>
-    dialled.kind === 'external' && !selectPersonByNumber(state, dialled.number) ? dialled.number : null,
-  );
+  const number = dialled.kind === 'external' || dialled.kind === 'extension' ? dialled.number : '';
+  // Their name already stands under the number.
+  const reached = useAppSelector((state) => selectPersonByNumber(state, number));
+  const others = matches.filter((person) => person !== reached);
 
   const paste = async (): Promise<void> => {
     // A browser may refuse to read the clipboard, which to the user is the same as an empty one.
@@ -82,15 +83,15 @@ export function Suggestions({ typed, dialled, onFill }: SuggestionsProps): React
       contentContainerStyle={styles.chips}
     >
       {typed === '' && <Button look="text" icon="clipboard-outline" label={words.paste} onPress={paste} />}
-      {matches.slice(0, MOST_SHOWN).map((person, index) => (
+      {others.slice(0, MOST_SHOWN).map((person, index) => (
         <Match key={index} person={person} onFill={onFill} />
       ))}
-      {newNumber !== null && (
+      {dialled.kind === 'external' && !reached && (
         <Button
           look="text"
           icon="person-add-outline"
           label={words.addClient}
-          onPress={() => navigation.navigate('Client', { number: newNumber })}
+          onPress={() => navigation.navigate('Client', { number })}
         />
       )}
     </ScrollView>

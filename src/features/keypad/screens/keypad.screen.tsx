@@ -1,6 +1,6 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { startTransition, useCallback, useEffect, useMemo, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge/badge';
 import type { TabRoutes } from '@/constants/routes';
@@ -20,6 +20,8 @@ import { Suggestions } from '../components/suggestions';
 import { useTypedNumber } from '../hooks/use-typed-number.hook';
 import { keypadStyles } from './keypad.styles';
 
+/** Under this height, as on a phone held sideways, the pad stands beside the number. */
+const STACKED_HEIGHT = 520;
 const LONG_PRESS = { '0': '+', '*': ',' };
 
 export function KeypadScreen(): ReactNode {
@@ -35,6 +37,8 @@ export function KeypadScreen(): ReactNode {
   const [typed, edit] = useTypedNumber();
   const dialled = useMemo(() => dispatch(readDialled(typed)), [dispatch, typed]);
   const callerId = useMemo(() => formatNumber(callerIdNumber, region), [callerIdNumber, region]);
+  const { width, height } = useWindowDimensions();
+  const isLow = width > height && height < STACKED_HEIGHT;
   const fill = useCallback((text: string) => edit({ type: 'set', text }), [edit]);
 
   useEffect(() => {
@@ -56,42 +60,53 @@ export function KeypadScreen(): ReactNode {
   );
 
   const dial = async (): Promise<void> => {
-    if (await call(typed)) fill('');
+    // Clearing the field is not urgent, and must not be drawn ahead of the call's request.
+    if (await call(typed)) startTransition(() => fill(''));
   };
 
+  const pad = (
+    <DialPad onKey={press} longPress={LONG_PRESS}>
+      <PadAction
+        icon="refresh"
+        label={calls.keypad.redial}
+        disabled={!lastNumber || typed !== ''}
+        onPress={() => fill(formatNumber(lastNumber ?? '', region))}
+      />
+      <PadAction
+        icon="call"
+        fill="green"
+        label={common.call}
+        disabled={!canCall && dialled.kind !== 'emergency'}
+        onPress={dial}
+      />
+      <PadAction
+        icon="backspace-outline"
+        label={calls.keypad.erase}
+        disabled={typed === ''}
+        onPress={() => edit({ type: 'erase' })}
+        onLongPress={() => fill('')}
+      />
+    </DialPad>
+  );
+
   return (
-    <ScrollView keyboardShouldPersistTaps="always" style={styles.page} contentContainerStyle={styles.column}>
-      <View style={styles.top}>
-        <NumberField typed={typed} onEdit={edit} onSubmit={dial} />
-        <Destination dialled={dialled} />
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      style={styles.page}
+      contentContainerStyle={isLow ? styles.sideBySide : styles.column}
+    >
+      <View style={isLow ? styles.displayBeside : styles.display}>
+        <View style={styles.top}>
+          <NumberField typed={typed} onEdit={edit} onSubmit={dial} />
+          <Destination dialled={dialled} />
+        </View>
+        <Suggestions typed={typed} dialled={dialled} onFill={fill} />
+        <View style={styles.callerId}>
+          <Badge icon="business" label={calls.keypad.callerId(callerId)} />
+        </View>
       </View>
-      <Suggestions typed={typed} dialled={dialled} onFill={fill} />
-      <View style={styles.callerId}>
-        <Badge icon="business" label={calls.keypad.callerId(callerId)} />
-      </View>
-      <DialPad onKey={press} longPress={LONG_PRESS}>
-        <PadAction
-          icon="refresh"
-          label={calls.keypad.redial}
-          disabled={!lastNumber || typed !== ''}
-          onPress={() => fill(formatNumber(lastNumber ?? '', region))}
-        />
-        <PadAction
-          icon="call"
-          fill="green"
-          label={common.call}
-          disabled={!canCall && dialled.kind !== 'emergency'}
-          onPress={dial}
-        />
-        <PadAction
-          icon="backspace-outline"
-          label={calls.keypad.erase}
-          disabled={typed === ''}
-          onPress={() => edit({ type: 'erase' })}
-          onLongPress={() => fill('')}
-        />
-      </DialPad>
-      <View style={styles.bottom} />
+      {isLow ? <View style={styles.padBeside}>{pad}</View> : pad}
+      {!isLow && <View style={styles.bottom} />}
     </ScrollView>
   );
 }

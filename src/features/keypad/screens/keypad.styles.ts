@@ -5,16 +5,14 @@ import { FONTS, type Theme } from '@/constants/theme';
 export const keypadStyles = ({ colors, space, size, radius, type }: Theme) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: colors.page },
-    column: {
-      flexGrow: 1,
-      width: '100%',
-      maxWidth: size.column,
-      alignSelf: 'center',
-      paddingBottom: space.xs,
-    },
-    top: { flexGrow: 4, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: space.md },
+    column: { flexGrow: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+    sideBySide: { flexGrow: 1, flexDirection: 'row' },
+    display: { flexGrow: 5 },
+    displayBeside: { flex: 1, justifyContent: 'center' },
+    padBeside: { flex: 1, paddingVertical: space.sm },
+    top: { flexGrow: 3, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: space.md },
     callerId: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xs },
-    bottom: { flexGrow: 1 },
+    bottom: { flexGrow: 1, minHeight: 2 },
     number: {
       width: '100%',
       minHeight: size.touch,
@@ -30,7 +28,7 @@ export const keypadStyles = ({ colors, space, size, radius, type }: Theme) =>
     longNumber: { fontSize: type.heading.fontSize },
     noNumber: { fontFamily: FONTS.regular, fontSize: type.title.fontSize },
     destination: { minHeight: type.label.lineHeight },
-    strip: { flexGrow: 0, flexShrink: 0, minHeight: size.touch + space.sm },
+    strip: { flexGrow: 1, flexShrink: 0, minHeight: size.touch + space.xs },
     chips: {
       flexGrow: 1,
       alignItems: 'center',
