@@ -10,13 +10,15 @@ import { EMULATORS } from './emulator-settings';
 /** The CLI reads nothing above the folder of its firebase.json, so everything is gathered here. */
 export const PROJECT_FOLDER = path.join(__dirname, '..', '.build', 'emulators');
 
+export const HUB_PORT = 4400;
+
 const RULES = 'firestore.rules';
 const inProject = (...names: string[]): string => path.join(PROJECT_FOLDER, ...names);
 const CLI_HOME = inProject('home');
 
 function firebaseJson(): object {
   const { host, ports } = EMULATORS;
-  const unusedPorts = { hub: 4400, logging: 4500, eventarc: 9299, tasks: 9499 };
+  const unusedPorts = { hub: HUB_PORT, logging: 4500, eventarc: 9299, tasks: 9499 };
   const addresses = Object.entries({ ...ports, ...unusedPorts }).map(([name, port]) => [
     name,
     { host, port },

@@ -9,7 +9,7 @@ import { logins } from '@/dev/logins.json';
 import { provision } from '@/functions/src/provisioning/provision.service';
 
 import { adminWith } from '../../support/run-admin';
-import { provisionRequest } from '../support/phones';
+import { provisionRequest } from '../../support/bind-phone';
 import { startRegistrar } from '../support/registrar';
 import { context, newCompany } from '../support/server';
 

@@ -7,7 +7,8 @@ import { DAY_MS, MINUTE_MS } from '@/contracts/limits';
 import { paths } from '@/contracts/paths';
 import { logins } from '@/dev/logins.json';
 
-import { newPhone, provisionRequest, signedInPhone } from '../support/phones';
+import { provisionRequest } from '../../support/bind-phone';
+import { newPhone, signedInPhone } from '../support/phones';
 import { startRegistrar } from '../support/registrar';
 import { newCompany } from '../support/server';
 

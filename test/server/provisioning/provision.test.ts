@@ -11,7 +11,7 @@ import { importExtensions } from '@/functions/src/extensions/import.service';
 import { createSipPhoneSystem } from '@/functions/src/phone-system/sip-phone-system.adapter';
 import { provision } from '@/functions/src/provisioning/provision.service';
 
-import { provisionRequest } from '../support/phones';
+import { provisionRequest } from '../../support/bind-phone';
 import { startRegistrar } from '../support/registrar';
 import { context, newCompany } from '../support/server';
 

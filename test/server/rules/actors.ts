@@ -6,7 +6,7 @@ import { EMULATORS } from '@/dev/emulators/emulator-settings';
 import { logins } from '@/dev/logins.json';
 import { revokeDevice } from '@/functions/src/devices/device.service';
 
-import { bindPhone } from '../support/phones';
+import { bindPhone } from '../../support/bind-phone';
 import { context, newCompany } from '../support/server';
 
 let environment;

@@ -1,38 +1,20 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
-import type { ProvisionReply } from '@/contracts/provisioning';
 import { EMULATORS } from '@/dev/emulators/emulator-settings';
 import type { SeededCompany } from '@/dev/seed/seed-company';
-import { provision } from '@/functions/src/provisioning/provision.service';
 
-import { context } from './server';
+import { bindPhone } from '../../support/bind-phone';
 
 const { projectId, host, region, ports } = EMULATORS;
 const apps = [];
 
 setLogLevel('silent');
 afterAll(() => Promise.all(apps.splice(0).map(deleteApp)));
-
-export function provisionRequest(domain: string, extension: string, proof, more = {}) {
-  const deviceSecret = randomBytes(32).toString('hex');
-  return { domain, extension, proof, deviceSecret, platform: 'web' as const, licenseAcceptedAt: 1, ...more };
-}
-
-/** Binds a new device through the real module, with a phone system that accepts. Needs no PBX. */
-export async function bindPhone({ domain, people }: SeededCompany, extension: string) {
-  const { password } = people.find((person) => person.extension === extension);
-  const request = provisionRequest(domain, extension, { password });
-  const phoneSystem = { allows: () => true, checkLogin: async () => ({ outcome: 'accepted' as const }) };
-  const reply: ProvisionReply = await provision({ ...context, phoneSystem }, request, randomUUID());
-  const { id: uid, tenantId } = reply.account;
-  const identity = { uid, tenantId, extension, deviceId: reply.deviceId };
-  return { ...reply, identity, deviceSecret: request.deviceSecret };
-}
 
 /** The app's own SDK on the emulators, not signed in. A refused `call` rejects with `details.reason`. */
 export function newPhone() {

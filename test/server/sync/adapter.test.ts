@@ -32,7 +32,7 @@ import { ACCOUNT_KEY_PREFIX } from '@/src/domains/shared/storage-keys';
 
 import { aCall } from '../../support/sample-calls';
 import { aClient } from '../../support/sample-people';
-import { bindPhone } from '../support/phones';
+import { bindPhone } from '../../support/bind-phone';
 import { context, newCompany } from '../support/server';
 
 let company;
