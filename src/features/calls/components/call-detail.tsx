@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/card/card';
 import { Fact } from '@/components/ui/fact/fact';
 import { IconButton } from '@/components/ui/icon-button/icon-button';
 import { Page } from '@/components/ui/page/page';
-import type { CallRecord } from '@/contracts/calls';
+import type { CallRecord, EndReason } from '@/contracts/calls';
 import { e164Field } from '@/contracts/fields';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { usePlaceCall } from '@/src/domains/calling/components/use-place-call.hook';
@@ -28,20 +28,15 @@ function CallFacts({ call }: { call: CallRecord }): ReactNode {
   const { history: words, reasons, whyMissed, advice, grades } = useText().calls;
   const dates = useDates();
   const { state, reason, quality } = call;
-  const explanation = reason && (state === 'missed' ? whyMissed : advice)[reason];
+  const explain = (why: EndReason): string =>
+    (state === 'missed' && whyMissed[why]) || [reasons[why], advice[why]].filter(Boolean).join('. ');
   return (
     <Card>
       <Fact icon="calendar-outline" label={words.time} value={dates.dayAndTime(call.startedAt)} />
       {call.answeredAt !== null && (
         <Fact icon="timer-outline" label={words.length} value={formatDuration(call.durationSec)} />
       )}
-      {reason && (
-        <Fact
-          icon="flag-outline"
-          label={words.result}
-          value={explanation ? `${reasons[reason]}\n${explanation}` : reasons[reason]}
-        />
-      )}
+      {reason && <Fact icon="flag-outline" label={words.result} value={explain(reason)} />}
       {quality && (
         <Fact
           icon="cellular-outline"
