@@ -7,7 +7,7 @@ import { LIMITS } from './limits';
 import type { LineSettings, SipLogin } from './line';
 
 /** Reduces a domain as people type or paste it to the key of its phone system. */
-export function tidyDomain(typed: string): string {
+function tidyDomain(typed: string): string {
   return typed
     .replace(/[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '')
     .toLowerCase()
