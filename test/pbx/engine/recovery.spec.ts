@@ -80,7 +80,10 @@ test('a transcoded call is heard both ways after each of several new addresses',
     await ada.next({ reconnecting: false });
     await expectConversation(ada, client);
   }
-  expect(await asterisk.cli('pjsip show channelstats')).toMatch(new RegExp(`${ada.number}-.* opus `));
+  const [channel] = (await asterisk.channels())
+    .find((each) => each.startsWith(`PJSIP/${ada.number}`))
+    .split('!');
+  await expect.poll(() => asterisk.cli(`core show channel ${channel}`)).toContain('NativeFormats: (opus)');
 });
 
 test('a dropped socket costs no sound, key, hold or hang-up', async ({ newExtension, newOutsideLine }) => {

@@ -52,7 +52,11 @@ test('offers and answers hold each kind of candidate, and TURN carries a call pa
     await expectGatheredAhead();
     const taken = await answerNext(ada);
     await expectConversation(ada, client);
-    expect(kindsIn(ada.sent(/^SIP\/2.0 200.*m=audio/s).at(-1))).toEqual(['host', 'relay', 'srflx']);
+    const answer = ada.sent(/^SIP\/2.0 200.*m=audio/s).at(-1);
+    expect(kindsIn(answer)).toEqual(['host', 'relay', 'srflx']);
+    // The answer that went out early must be true of the one that was then applied.
+    const essence = (sdp) => sdp.match(/^a=(ssrc:\d+|ice-\S+|fingerprint.*|setup.*|sendrecv)/gm);
+    expect(essence(answer)).toEqual(essence(await ada.gathered()));
     await hangUp(taken);
   });
 

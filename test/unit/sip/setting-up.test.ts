@@ -34,11 +34,11 @@ test('a second fork that answers is hung up, and the first goes on', async () =>
 test.each([
   ['they give up', 'caller_hung_up', 0],
   ['we end it', 'declined', 0],
-  ['we end it after our 200', 'hung_up', 100],
+  ['we end it after our 200', 'hung_up', 200],
 ])('while the microphone opens, %s', async (_what, reason, afterMs) => {
   const { engine, events, ring } = await registeredEngine();
   media.allowMicrophone = () => new Promise((resolve) => setTimeout(resolve, 1000));
-  media.candidates.host = 20;
+  media.candidates.host = 100;
   const { callId, dialog } = await ring();
   engine.answer(callId);
   await pass(afterMs);

@@ -1,7 +1,7 @@
 import type { SdpType } from '../jssip-internals';
 import { Lifetime } from '../lifetime';
 import type { WebRtc } from '../platform.types';
-import { isHolding, withoutCandidates } from '../wire/sdp';
+import { asTwoWay, isHolding, isTwoWay, withoutCandidates } from '../wire/sdp';
 import { gatheredDescription, hasCandidate, type IceServers } from './ice-gathering';
 import { type MediaStats, NO_STATS, summarize } from './media-stats';
 
@@ -13,7 +13,9 @@ export class MediaPath {
   private audio?: RTCRtpTransceiver;
   private microphone: MediaStreamTrack | null = null;
   private audible = true;
-  private firstOffer?: Promise<string>;
+  private isPlaying = false;
+  private firstOffer?: Promise<void>;
+  private triedOffer: string | null = null;
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -42,33 +44,41 @@ export class MediaPath {
 
   /**
    * Gathers while the phone rings, by a trial answer; a candidate pool is thrown away when one answers.
-   * It is inactive, or an iPhone would start its microphone, and it knows no address to contact.
+   * It has no address to send to, and it does not receive, since playing starts an iPhone's microphone.
    */
   prepareAnswer(offer: string): void {
-    if (this.made) return;
-    this.inTurn(async (connection) => {
-      await this.setRemote('offer', withoutCandidates(offer), 'inactive');
-      await connection.setLocalDescription(await connection.createAnswer());
-    }).catch(() => undefined);
+    if (!isTwoWay(offer)) return;
+    void this.inTurn(async () => {
+      if (this.made) return;
+      await this.setRemote('offer', withoutCandidates(offer), 'sendonly');
+      await this.setLocal('answer');
+      this.triedOffer = offer;
+    });
   }
 
   async describe(type: SdpType): Promise<string> {
-    const { connection } = this;
-    if (type === 'answer') return this.apply(await connection.createAnswer());
-    // A later offer is applied only with its answer, so a refusal leaves nothing to roll back.
-    if (connection.remoteDescription) return (await connection.createOffer()).sdp ?? '';
-    this.audio ??= connection.addTransceiver('audio', { direction: 'sendrecv' });
-    await (this.firstOffer ??= connection.createOffer().then((offer) => this.apply(offer)));
-    return connection.localDescription?.sdp ?? '';
+    const { connection, triedOffer } = this;
+    if (type === 'offer') {
+      await this.lastTurn;
+      // A later offer is applied only with its answer, so a refusal leaves nothing to roll back.
+      if (connection.remoteDescription) return (await connection.createOffer()).sdp ?? '';
+      this.audio ??= connection.addTransceiver('audio', { direction: 'sendrecv' });
+      await (this.firstOffer ??= this.setLocal('offer'));
+      return this.gathered();
+    }
+    this.triedOffer = null;
+    const applied = this.inTurn(() => this.setLocal('answer'));
+    if (!triedOffer) return applied.then(() => this.gathered());
+    // The real answer differs from the trial only in direction, so the caller need not wait for it.
+    return asTwoWay(await this.gathered());
   }
 
-  accept(type: SdpType, sdp: string): Promise<void> {
-    return this.inTurn(async (connection) => {
-      if (type === 'answer' && connection.remoteDescription) {
-        await connection.setLocalDescription(await connection.createOffer());
-      }
+  async accept(type: SdpType, sdp: string): Promise<void> {
+    const applied = this.inTurn(async () => {
+      if (type === 'answer' && this.connection.remoteDescription) await this.setLocal('offer');
       await this.setRemote(type, sdp, 'sendrecv');
     });
+    if (sdp !== this.triedOffer) await applied;
   }
 
   setAudio(microphone: MediaStreamTrack | null, audible: boolean): void {
@@ -78,6 +88,10 @@ export class MediaPath {
     const { sender, receiver } = this.audio;
     receiver.track.enabled = audible;
     if (sender.track !== microphone) void this.life.during(sender.replaceTrack(microphone));
+    // The speaker opens while the call rings, and not between the tap and the INVITE.
+    if (this.isPlaying || !(microphone || this.made?.remoteDescription)) return;
+    this.isPlaying = true;
+    this.life.keep(this.webRtc.play(receiver.track));
   }
 
   async read(): Promise<MediaStats> {
@@ -100,17 +114,15 @@ export class MediaPath {
     return (this.made = connection);
   }
 
-  /** A 200 can arrive while its 183 is still being applied. */
-  private async inTurn(step: (connection: RTCPeerConnection) => Promise<void>) {
-    const { connection } = this;
-    const turn = this.lastTurn.then(() => step(connection));
+  /** Descriptions are applied in order: a 200 can arrive while its 183 is still being applied. */
+  private inTurn(step: () => Promise<void>) {
+    const turn = this.lastTurn.then(step);
     this.lastTurn = turn.catch(() => undefined);
     return turn;
   }
 
   private async setRemote(type: SdpType, sdp: string, direction: RTCRtpTransceiverDirection) {
     const { connection } = this;
-    const isFirst = !connection.remoteDescription;
     await connection.setRemoteDescription({ type, sdp });
     const all = connection.getTransceivers();
     const audio = (this.audio ??= all.find(({ receiver }) => receiver.track.kind === 'audio'));
@@ -118,11 +130,16 @@ export class MediaPath {
     for (const other of all) if (other.direction === 'recvonly') other.direction = 'inactive';
     audio.direction = direction;
     this.setAudio(this.microphone, this.audible);
-    if (isFirst) this.life.keep(this.webRtc.play(audio.receiver.track));
   }
 
-  private async apply(description: RTCSessionDescriptionInit) {
-    await this.connection.setLocalDescription(description);
+  private async setLocal(type: SdpType) {
+    const { connection } = this;
+    await connection.setLocalDescription(
+      await (type === 'offer' ? connection.createOffer() : connection.createAnswer()),
+    );
+  }
+
+  private gathered() {
     return gatheredDescription(this.life, this.connection, this.iceServers, this.madeAt);
   }
 }

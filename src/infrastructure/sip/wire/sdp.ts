@@ -5,6 +5,11 @@ export const isEncrypted = (sdp: string): boolean =>
 /** RFC 3264 §8.4. */
 export const isHolding = (sdp: string): boolean => /^a=(sendonly|inactive)\b/m.test(sdp);
 
+/** RFC 3264 §5.1: with no direction given, both sides send. */
+export const isTwoWay = (sdp: string): boolean => !/^a=(sendonly|recvonly|inactive)\b/m.test(sdp);
+
+export const asTwoWay = (sdp: string): string => sdp.replace(/^a=sendonly\b/m, 'a=sendrecv');
+
 /** RFC 6337 §5.3: the side that holds declines to receive, in its answers as in its offers. */
 export const withHold = (sdp: string): string =>
   sdp.replace(/^a=sendrecv\b/gm, 'a=sendonly').replace(/^a=recvonly\b/gm, 'a=inactive');
