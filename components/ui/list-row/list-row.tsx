@@ -26,7 +26,11 @@ export function ListRow({
   const swiping = use(SwipingContext);
   return (
     <View style={[styles.row, current && styles.current]}>
-      <Touchable {...touchable} onPress={swiping ? undefined : touchable.onPress} style={styles.target}>
+      <Touchable
+        {...touchable}
+        onPress={(event) => swiping.current || touchable.onPress?.(event)}
+        style={styles.target}
+      >
         {leading}
         <View style={styles.words}>
           <View style={styles.line}>

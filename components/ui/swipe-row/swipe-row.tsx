@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -15,18 +15,20 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactNode {
   const styles = useStyles(swipeRowStyles);
   const backgroundColor = useTheme().colors.fill[action.fill];
   const row = useRef<SwipeableMethods>(null);
-  const [swiping, setSwiping] = useState(false);
+  const swiping = useRef(false);
+  // A row that was dragged all the way opens on release, just before the browser's click.
+  const endSwipe = (): void => void setTimeout(() => (swiping.current = false));
 
   return (
     <Swipeable
       ref={row}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableClose={() => setSwiping(false)}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={endSwipe}
       onSwipeableOpen={() => {
         // Lists reuse their rows, so none may stay open.
         row.current?.reset();
-        setSwiping(false);
+        endSwipe();
         action.run();
       }}
       renderRightActions={() => (

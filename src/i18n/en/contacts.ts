@@ -12,6 +12,7 @@ export const contacts = {
     on_call: 'On a call',
     offline: 'Offline',
   },
+  subtitle: 'Colleagues and clients',
   segments: 'Kind of contact',
   colleagues: 'Colleagues',
   clients: 'Clients',

@@ -14,6 +14,7 @@ export const contacts: typeof english = {
     on_call: 'En una llamada',
     offline: 'Sin conexión',
   },
+  subtitle: 'Colegas y clientes',
   segments: 'Tipo de contacto',
   colleagues: 'Colegas',
   clients: 'Clientes',

@@ -89,6 +89,17 @@ test('typed text outlasts a slip on Cancel, full storage, and an edit from anoth
   expect(server.records('clients')).toMatchObject([{ company: 'Globex', note: 'From the tablet' }]);
 });
 
+test('deleting from a changed form asks only once, and leaves the list empty', async () => {
+  const { server } = await openClients(ana);
+  await press(/^Ana Ruiz/);
+  await type('Note', 'Never mind');
+  await press('Delete');
+  expect(screen.getByText('Delete Ana Ruiz?')).toBeOnTheScreen();
+  await press('Delete');
+  expect(screen.getByText('Add your first client')).toBeOnTheScreen();
+  expect(server.records('clients')).toEqual([]);
+});
+
 test('a client deleted elsewhere during an edit is saved as a new one', async () => {
   const { server } = await openClients(ana);
   await press(/^Ana Ruiz/);

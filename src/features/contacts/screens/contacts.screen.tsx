@@ -56,7 +56,7 @@ export function ContactsScreen(): ReactNode {
     <ListPage
       icon="people"
       title={common.tabs.Contacts}
-      subtitle={onClients ? words.clientCount(count) : words.colleagueCount(count)}
+      subtitle={count === 0 ? words.subtitle : (onClients ? words.clientCount : words.colleagueCount)(count)}
       action={{ icon: 'add', label: words.addClient, onPress: addClient }}
       controls={
         <>
