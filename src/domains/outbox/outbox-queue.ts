@@ -45,7 +45,7 @@ export function openOutboxQueue(scope: AccountScope): OutboxQueue {
     const items = new Map<string, OutboxItem>();
     for (const newer of writes) {
       const key = recordKeyOf(newer);
-      const write = combine((items.get(key) ?? selectItemAt(getState(), newer))?.write, newer);
+      const write = combine(items.get(key) ?? selectItemAt(getState(), newer), newer);
       lastOrder += 1;
       items.set(key, { id: ports.device.newId(), order: lastOrder, write, status: 'pending', reason: null });
     }

@@ -33,8 +33,10 @@ export function authorOf(write: Write): string | null {
 }
 
 /** Two writes to one record become one, so that retrying the older can never undo the newer. */
-export function combine(older: Write | undefined, newer: Write): Write {
-  if (older?.kind === 'delete') return older;
+export function combine(held: Pick<OutboxItem, 'write' | 'status'> | undefined, newer: Write): Write {
+  const older = held?.write;
+  // A record whose delete failed is back on screen, where it can be edited.
+  if (older?.kind === 'delete' && held?.status !== 'failed') return older;
   if (older?.kind === 'client' && newer.kind === 'client') {
     const changed = [...new Set([...older.changed, ...newer.changed])];
     return { ...newer, client: mergeClient(older.client, newer), changed };

@@ -105,6 +105,16 @@ test('a denial is believed the second time: the item is marked, with a toast, un
   expect(phone.read(selectClients)[acme.id]).toEqual(acme);
 });
 
+test('an edit to a client that the server would not delete is kept, in place of the delete', async () => {
+  const phone = await startPhone();
+  await phone.act(enqueue(save(acme)));
+  phone.server.failWrites('denied');
+  await phone.act(enqueue({ kind: 'delete', collection: 'clients', id: acme.id }));
+  phone.server.failWrites(null);
+  await phone.act(enqueue(save({ ...acme, note: 'Keep after all' }, ['note'])));
+  expect(phone.server.records('clients')).toMatchObject([{ note: 'Keep after all' }]);
+});
+
 test("a callable's refusal is final at once, and keeps its reason", async () => {
   const phone = await startPhone();
   phone.server.answer('saveConference', () => Promise.reject(new Failure('no_room_free')));
