@@ -23,9 +23,13 @@ export function createDateWords(
   words: Record<'today' | 'yesterday' | 'tomorrow', string>,
 ): DateWords {
   const format = (options: Intl.DateTimeFormatOptions): ((at: number) => string) => {
-    // Making a formatter is slow, so each is made once, when first needed.
-    let formatter: Intl.DateTimeFormat | undefined;
-    return (at) => (formatter ??= new Intl.DateTimeFormat(locale, options)).format(at);
+    // A formatter is slow to make, and keeps the zone that it was made in, though the phone travels.
+    let made: { offset: number; formatter: Intl.DateTimeFormat } | undefined;
+    return (at) => {
+      const offset = new Date().getTimezoneOffset();
+      if (made?.offset !== offset) made = { offset, formatter: new Intl.DateTimeFormat(locale, options) };
+      return made.formatter.format(at);
+    };
   };
   const clock: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
   if (uses24HourClock !== null) clock.hourCycle = uses24HourClock ? 'h23' : 'h12';
