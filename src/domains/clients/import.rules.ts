@@ -74,7 +74,9 @@ function mergeInto(held: ClientDetails, repeat: ClientDetails): string[] {
   held.phones = [...phones.values()].slice(0, LIMITS.phonesPerClient);
   held.company ??= repeat.company;
   held.email ??= repeat.email;
-  held.note ??= repeat.note;
+  if (repeat.note && !held.note?.includes(repeat.note)) {
+    held.note = `${held.note ?? ''}\n${repeat.note}`.trim().slice(0, LIMITS.noteLength);
+  }
   return [...phones.keys()].slice(LIMITS.phonesPerClient);
 }
 

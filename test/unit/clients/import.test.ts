@@ -53,6 +53,12 @@ test('whatever is left out is reported with its reason', () => {
   expect(added[1]).toMatchObject({ name: 'Acme', note: '202-555-0109 x45' });
 });
 
+test('the extension after a number joins a note that is already there, once', () => {
+  const entry = anEntry('Ana Ruiz', ['202-555-0101 x45']);
+  const { extended } = plan([entry, entry], [aClient('Ana Ruiz', [line(1)], { note: 'Mornings only' })]);
+  expect(extended).toMatchObject([{ details: { note: 'Mornings only\n202-555-0101 x45' } }]);
+});
+
 test('any address book gives storable clients, and every entry is accounted for', () => {
   const text = fc.oneof(
     fc.constantFrom('', 'Ana', 'a@example.com'),
