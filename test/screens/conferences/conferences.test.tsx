@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { Failure } from '@/contracts/failures';
+import { saveConference } from '@/src/domains/conferences/conferences.service';
 import { networkChanged } from '@/src/domains/shared/surroundings.slice';
 import { ConferenceEditScreen, ConferenceScreen, ConferencesScreen } from '@/src/features/conferences';
 
@@ -48,7 +49,8 @@ test('the form names what is missing, refuses an emergency number, and saves wha
   await type('Search a name or type a number', '911');
   await press(/Use this number/);
   expect(screen.getByText('An emergency number cannot be invited.')).toBeOnTheScreen();
-  await type('Search a name or type a number', '415 555 0170');
+  // As an iPhone's address book copies it.
+  await type('Search a name or type a number', '\u202d(415) 555\u20110170\u202c');
   await press(/Use this number/);
   await act(async () => navigation.goBack());
   await press('Cancel');
@@ -97,7 +99,21 @@ test('a change made offline waits, and a refused one stays to be edited, retried
   expect(button('Join')).toBeEnabled();
 });
 
-test('the host shares the invitation, cancels after a question, and schedules it again', async () => {
+test('discarding a conference that is already on its way calls it off', async () => {
+  const { ports, store } = await open();
+  ports.server.answer('cancelConference', ({ id }) => aConference({ id, status: 'cancelled' }));
+  const release = ports.server.holdWrites();
+  await act(() => store.dispatch(saveConference(aConference())));
+  await press(/Hosted by you/);
+  await press('Discard');
+  await press('Discard');
+  expect(screen.getByText('Nothing scheduled')).toBeOnTheScreen();
+
+  await act(async () => release());
+  expect(ports.server.records('conferences')).toMatchObject([{ status: 'cancelled' }]);
+});
+
+test('the host shares the invitation, cancels after a question, and schedules it again without its PIN', async () => {
   const conference = aConference({ pin: '0042' });
   const { ports } = await open([conference]);
   ports.server.answer('cancelConference', () => ({ ...conference, status: 'cancelled' }));
@@ -116,7 +132,7 @@ test('the host shares the invitation, cancels after a question, and schedules it
   await press('Save');
   expect(ports.server.records('conferences')).toMatchObject([
     { title: 'Budget', status: 'cancelled' },
-    { title: 'Budget', status: 'scheduled', participants: conference.participants },
+    { title: 'Budget', status: 'scheduled', participants: conference.participants, pin: null },
   ]);
 });
 

@@ -11,6 +11,7 @@ import { useStyles } from '@/hooks/use-styles.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
 import { clientSearch, selectSortedClients } from '../../clients/clients.selectors';
+import { fold } from '../../clients/search.rules';
 import { useAppSelector } from '../../shared/components/use-store.hook';
 import { colleagueSearch, selectRegion, selectSortedColleagues } from '../directory.selectors';
 import { ChoiceMark } from './choice-mark';
@@ -29,7 +30,8 @@ interface ColleaguePickerProps {
 }
 
 const NO_CLIENTS: Client[] = [];
-const looksDialable = (typed: string): boolean => /^[\d\s()+*#./,-]+$/.test(typed) && /\d/.test(typed);
+/** Folded, since a pasted number often carries invisible marks and typeset dashes. */
+const looksDialable = (typed: string): boolean => /^[\d ]+$/.test(fold(typed));
 
 /** Fills its parent, which must not scroll. */
 export function ColleaguePicker({ onPick, chosenIds, onPickNumber }: ColleaguePickerProps): ReactNode {

@@ -7,19 +7,18 @@ import { guestNumbersOf } from '@/contracts/conferences';
 import { reasonOf } from '@/contracts/failures';
 import type { ShownConference } from '@/src/domains/conferences/conferences.rules';
 import { cancelConference } from '@/src/domains/conferences/conferences.service';
-import { discardWrite } from '@/src/domains/outbox/outbox.service';
 import { useAppDispatch } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
 import { sayFailure } from '../conference.words';
 
-/** A conference that the server does not have yet is discarded instead, since nobody was invited. */
+/** A plan that is still waiting may have reached the server unanswered, so discarding it cancels it too. */
 export function CancelButton({ conference }: { conference: ShownConference }): ReactNode {
   const { common, conferences: words } = useText();
   const dispatch = useAppDispatch();
   const dialogs = useDialogs();
   const toast = useToast();
-  const { id, saved, unsent, participants } = conference;
+  const { id, saved, participants } = conference;
   const label = saved ? words.cancel : common.discard;
   const cancelBody = guestNumbersOf(participants).length > 0 ? words.cancelBodyWithGuests : words.cancelBody;
 
@@ -32,7 +31,6 @@ export function CancelButton({ conference }: { conference: ShownConference }): R
       destructive: true,
     });
     if (!sure) return;
-    if (unsent && !saved) return dispatch(discardWrite(unsent.id));
     await dispatch(cancelConference(id)).catch((error) =>
       toast({ fill: 'red', message: sayFailure(words, reasonOf(error)) }),
     );
