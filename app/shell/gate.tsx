@@ -4,11 +4,13 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { EmptyState } from '@/components/ui/empty-state/empty-state';
 import { Loading } from '@/components/ui/loading/loading';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { useTheme } from '@/hooks/use-theme.hook';
-import { selectStage } from '@/src/domains/account/account.selectors';
+import { selectOpenElsewhere, selectStage } from '@/src/domains/account/account.selectors';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
+import { useText } from '@/src/i18n/use-text.hook';
 
 import { FirstRunNavigator } from '../navigation/first-run.navigator';
 import { Crashed, Guarded } from './guarded';
@@ -32,6 +34,12 @@ function LoadedPhone(): ReactNode {
   return loaded ? <loaded.Phone /> : <Loading />;
 }
 
+function Waiting(): ReactNode {
+  const { common } = useText();
+  const openElsewhere = useAppSelector(selectOpenElsewhere);
+  return openElsewhere ? <EmptyState icon="browsers-outline" {...common.openElsewhere} /> : <Loading />;
+}
+
 export function Gate(): ReactNode {
   const styles = useStyles(shellStyles);
   const { mode, colors } = useTheme();
@@ -51,7 +59,7 @@ export function Gate(): ReactNode {
       {ready ? (
         <Guarded>{stage === 'phone' ? <LoadedPhone /> : <FirstRunNavigator stage={stage} />}</Guarded>
       ) : (
-        <Loading />
+        <Waiting />
       )}
     </View>
   );

@@ -57,6 +57,8 @@ export interface Device {
   newId(): string;
   /** 256 random bits in hexadecimal. */
   newSecret(): string;
+  /** Resolves once no other copy of the app runs on the same storage, as another tab of a browser would. */
+  runAlone(onWait: () => void): Promise<void>;
   /** Hands a number to the phone's own dialler. False when there is none. */
   openDialler(number: string): Promise<boolean>;
   /** Lets the app be seen and used on a locked Android phone. Only the call screen may be. */

@@ -56,6 +56,7 @@ export function createFakeDevice() {
     dialled: [] as string[],
     overLockScreen: false,
     showOverLockScreen: (shown: boolean) => void (device.overLockScreen = shown),
+    runAlone: async (_onWait: () => void) => undefined,
     newId: (): string => randomUUID(),
     newSecret: () => randomBytes(32).toString('hex'),
     async openDialler(number: string) {

@@ -31,6 +31,7 @@ export const selectLineSettings: Selector<LineSettings> = (state) => selectSessi
 export const selectPaused: Selector<boolean> = (state) => selectSession(state).paused;
 export const selectLoginVersion: Selector<number> = (state) => state.account.loginVersion;
 export const selectSignInLost: Selector<boolean> = (state) => state.account.signInLost;
+export const selectOpenElsewhere: Selector<boolean> = (state) => state.account.openElsewhere;
 export const selectCodeOffer: Selector<CodeOffer | null> = (state) => state.account.codeOffer;
 
 export const selectIdentity: Selector<Identity> = createSelector(

@@ -12,6 +12,8 @@ export interface CodeOffer {
 interface AccountState {
   /** False while stored data is being read or wiped. */
   settled: boolean;
+  /** Another tab of this browser runs the app, and has the stored data to itself. */
+  openElsewhere: boolean;
   session: Session | null;
   /** Grows each time that a SIP login is stored. The login itself never enters the store. */
   loginVersion: number;
@@ -22,6 +24,7 @@ interface AccountState {
 
 const initialState: AccountState = {
   settled: false,
+  openElsewhere: false,
   session: null,
   loginVersion: 0,
   signInLost: false,
@@ -32,8 +35,12 @@ export const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
+    foundOpenElsewhere(state) {
+      state.openElsewhere = true;
+    },
     sessionSettled(state, { payload }: PayloadAction<Session | null>) {
       state.settled = true;
+      state.openElsewhere = false;
       state.session = payload;
       state.signInLost = false;
       state.loginVersion += 1;
@@ -53,7 +60,8 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { sessionSettled, sessionChanged, signInLost, signOutBegan, codeOffered } = accountSlice.actions;
+export const { foundOpenElsewhere, sessionSettled, sessionChanged, signInLost, signOutBegan, codeOffered } =
+  accountSlice.actions;
 
 declare module '@/src/domains/shared/store.types' {
   interface RootState extends WithSlice<typeof accountSlice> {}

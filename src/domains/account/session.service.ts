@@ -6,13 +6,14 @@ import { alertRaised } from '../shared/alerts.slice';
 import type { Thunk } from '../shared/store.types';
 import { PREFERENCES_KEY, SECRET_KEYS, SESSION_KEY } from './account-keys';
 import { selectAccount } from './account.selectors';
-import { sessionChanged, sessionSettled } from './account.slice';
+import { foundOpenElsewhere, sessionChanged, sessionSettled } from './account.slice';
 import { readPermissions } from './permissions.service';
 import { preferencesChanged, selectPreferences } from './preferences.slice';
 
 export const restoreSession = (): Thunk<Promise<void>> => async (dispatch, _getState, ports) => {
   let session: Session | null = null;
   try {
+    await ports.device.runAlone(() => dispatch(foundOpenElsewhere()));
     const [preferences, stored] = await Promise.all([
       ports.storage.get(PREFERENCES_KEY),
       ports.storage.get(SESSION_KEY),

@@ -19,6 +19,10 @@ export const common = {
   noInternet: 'No internet',
   tabs: { Keypad: 'Keypad', Calls: 'Calls', Contacts: 'Contacts', Chat: 'Chat', Conferences: 'Conferences' },
   tabWithCount: (tab: string, count: number): string => `${tab}, ${count} new`,
+  openElsewhere: {
+    title: 'Longcord is open in another tab',
+    hint: 'Calls and links go to that tab. Carry on there, or close it to use this one.',
+  },
   crashTitle: 'This screen ran into a problem',
   crashHint: 'A call in progress goes on, and nothing that you saved is lost.',
   alerts: { unexpected: 'Something went wrong. Please try again.' },

@@ -27,6 +27,10 @@ export const common: typeof english = {
     Conferences: 'Reuniones',
   },
   tabWithCount: (tab, count) => `${tab}, ${count} sin ver`,
+  openElsewhere: {
+    title: 'Longcord está abierto en otra pestaña',
+    hint: 'Las llamadas y los enlaces van a esa pestaña. Sigue allí, o ciérrala para usar esta.',
+  },
   crashTitle: 'Esta pantalla tuvo un problema',
   crashHint: 'Si hay una llamada en curso, continúa. No se pierde nada de lo que guardaste.',
   alerts: { unexpected: 'Algo salió mal. Inténtalo de nuevo.' },

@@ -21,6 +21,7 @@ export function createDevice(): Device {
   return {
     ...createCommonDevice(),
     platform: Platform.OS === 'android' ? 'android' : 'ios',
+    runAlone: () => Promise.resolve(),
     openDialler(number) {
       // On Android a `tel:` link could lead straight back here, since Longcord opens those too.
       const opening =

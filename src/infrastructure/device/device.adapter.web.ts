@@ -3,6 +3,19 @@ import type { Listener } from '@/src/ports/subscription';
 
 import { createCommonDevice } from './common-device';
 
+const RUNNING_TAB = 'longcord-running-tab';
+
+/** Holds the lock until the tab closes. False when it is taken and was not to be waited for. */
+function becomeRunningTab(options: LockOptions): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    const hold = (lock: Lock | null): Promise<never> | null => {
+      resolve(lock !== null);
+      return lock && new Promise(() => undefined);
+    };
+    navigator.locks.request(RUNNING_TAB, options, hold).catch(reject);
+  });
+}
+
 /** Clears the fragment, so that a setup code stays out of the history, bookmarks and the next reload. */
 function takeLink(): string | null {
   const { href, hash, pathname, search } = location;
@@ -15,14 +28,23 @@ function takeLink(): string | null {
 export function createDevice(): Device {
   const openingLink = takeLink();
   const linkListeners = new Set<Listener<string>>();
-  window.addEventListener('hashchange', () => {
-    const link = takeLink();
+  const reportLink = (link: string | null): void => {
     if (link) linkListeners.forEach((listener) => listener(link));
-  });
+  };
+  const otherTabs = new BroadcastChannel(RUNNING_TAB);
+  otherTabs.addEventListener('message', ({ data }) => reportLink(data));
+  window.addEventListener('hashchange', () => reportLink(takeLink()));
 
   return {
     ...createCommonDevice(),
     platform: 'web',
+    async runAlone(onWait) {
+      if (await becomeRunningTab({ ifAvailable: true })) return;
+      // A browser opens every link in a new tab, and it is the running one that can follow it.
+      otherTabs.postMessage(openingLink);
+      onWait();
+      await becomeRunningTab({});
+    },
     async openDialler(number) {
       // A page never learns whether a `tel:` link led anywhere, so only a phone is trusted with one.
       const isPhone = /iPhone|Android.+Mobile/.test(navigator.userAgent);

@@ -92,6 +92,24 @@ test('a link is reported once and leaves the address bar; network and visibility
   expect(await page.evaluate(() => ports.device.openDialler('911'))).toBe(false);
 });
 
+test('a second tab hands its link to the first, and runs once that has closed', async ({ newPhone }) => {
+  const { page: second, context } = await newPhone();
+  const first = await context.newPage();
+  const run = (page) =>
+    page.evaluate(() => {
+      listen('links', ports.device.onLink);
+      listen('turn', (tell) => ports.device.runAlone(() => tell('waits')).then(() => tell('runs')));
+    });
+  await first.goto(url).then(() => run(first));
+  await reported(first, 'turn').toEqual(['runs']);
+
+  await second.goto(`${url}#link=tel:204`).then(() => run(second));
+  await reported(first, 'links').toEqual(['tel:204']);
+  await reported(second, 'turn').toEqual(['waits']);
+  await first.close();
+  await reported(second, 'turn').toEqual(['waits', 'runs']);
+});
+
 test('permissions are read without a prompt, and a revoked one is noticed; sharing copies or downloads', async ({
   newPhone,
 }) => {
