@@ -20,3 +20,7 @@ export type OutboxItem = z.infer<typeof outboxItemSchema>;
 export const cursorSchema = z.object({ collection: z.enum(COLLECTIONS), syncedUpTo: timeField });
 
 export const draftSchema = z.object({ peerId: idField, body: z.string() });
+
+/** The changed fields of a form that was neither saved nor discarded, as they were typed. */
+export const keptFormSchema = z.object({ id: z.string(), changes: z.record(z.string(), z.unknown()) });
+export type KeptForm = z.infer<typeof keptFormSchema>;

@@ -6,7 +6,7 @@ import { useKitWords } from '@/hooks/use-kit-words.hook';
 import { useDialogs } from './dialog-host';
 
 /** Asks before a changed form is left in any way. Returns the way out that does not ask, for after a save. */
-export function useLeaveGuard(changed: boolean): () => void {
+export function useLeaveGuard(changed: boolean, onLeave?: () => void): () => void {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const words = useKitWords();
@@ -22,7 +22,9 @@ export function useLeaveGuard(changed: boolean): () => void {
         cancelLabel: words.keepEditing,
         destructive: true,
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (!mayLeave) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 
   return () => {

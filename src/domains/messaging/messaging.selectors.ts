@@ -89,16 +89,18 @@ export const selectChatList: Selector<ChatSummary[]> = createSelector(
       ...Object.values(chats).map((chat) => chat.peerId),
       ...Object.keys({ ...unsent, ...drafts }),
     ];
-    const timeOf = ({ last }: ChatSummary): number => last?.at ?? Number.MAX_SAFE_INTEGER;
     return [...new Set(peerIds)]
       .map((peerId) => {
         const chat = chats[conversationIdOf(ownId, peerId)];
-        const stored = chat?.messages.at(-1);
-        const last = unsent[peerId]?.at(-1) ?? (stored ? show(stored, peerId, chat?.peerReceipt) : null);
-        return { peerId, last, unread: chat?.unread ?? 0, draft: drafts[peerId] ?? '' };
+        const [stored, waiting] = [chat?.messages.at(-1), unsent[peerId]?.at(-1)];
+        const unread = chat?.unread ?? 0;
+        // A failed message can be days old, and gives way to what is unread.
+        const last = (unread === 0 && waiting) || (stored ? show(stored, peerId, chat?.peerReceipt) : null);
+        const activeAt = last ? Math.max(stored?.sentAt ?? 0, waiting?.at ?? 0) : Number.MAX_SAFE_INTEGER;
+        return { peerId, last, activeAt, unread, draft: drafts[peerId] ?? '' };
       })
       .filter(({ last, draft }) => last || draft.trim())
-      .sort((one, other) => timeOf(other) - timeOf(one));
+      .sort((one, other) => other.activeAt - one.activeAt);
   },
 );
 
@@ -133,6 +135,9 @@ export const selectUnreadTotal: Selector<number> = createSelector([selectChats],
 export function selectDraft(state: RootState, peerId: string): string {
   return state.messaging.drafts[peerId] ?? '';
 }
+
+export const selectDraftCount: Selector<number> = ({ messaging }) =>
+  Object.values(messaging.drafts).filter((draft) => draft.trim()).length;
 
 /** Where the unread messages began when the conversation was opened. */
 export function selectFirstUnreadId({ messaging: { open } }: RootState, peerId: string): string | null {

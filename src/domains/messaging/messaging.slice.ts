@@ -1,8 +1,13 @@
 import { createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
 
 interface MessagingState {
-  /** `firstUnreadId` is found once, and stays while the conversation is open. */
-  open: { peerId: string; firstUnreadId?: string } | null;
+  open: {
+    peerId: string;
+    /** A second view of a conversation opens before the one that it covers closes. */
+    views: number;
+    /** Found once, and stays while the conversation is open. */
+    firstUnreadId?: string;
+  } | null;
   /** By peer. */
   drafts: Record<string, string>;
   /** Messages that have left their draft and are not yet stored in the outbox. */
@@ -18,10 +23,13 @@ export const messagingSlice = createSlice({
   initialState,
   reducers: {
     conversationOpened(state, { payload: peerId }: PayloadAction<string>) {
-      if (state.open?.peerId !== peerId) state.open = { peerId };
+      if (state.open?.peerId === peerId) state.open.views += 1;
+      else state.open = { peerId, views: 1 };
     },
     conversationClosed(state, { payload: peerId }: PayloadAction<string>) {
-      if (state.open?.peerId === peerId) state.open = null;
+      if (state.open?.peerId !== peerId) return;
+      state.open.views -= 1;
+      if (state.open.views === 0) state.open = null;
     },
     firstUnreadFound(state, { payload }: PayloadAction<string>) {
       if (state.open) state.open.firstUnreadId = payload;
@@ -60,10 +68,4 @@ export const {
 
 declare module '@/src/domains/shared/store.types' {
   interface RootState extends WithSlice<typeof messagingSlice> {}
-}
-
-declare module '@/src/domains/shared/alerts.slice' {
-  interface AlertCodes {
-    draftNotStored: true;
-  }
 }

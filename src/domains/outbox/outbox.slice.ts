@@ -70,5 +70,6 @@ declare module '@/src/domains/shared/alerts.slice' {
   interface AlertCodes {
     writeRefused: true;
     unsentDamaged: true;
+    draftNotStored: true;
   }
 }

@@ -2,6 +2,7 @@ export const sync = {
   notSaved: 'This change is only on this phone. The server did not save it.',
   notDeleted: 'The server did not delete this.',
   discarded: 'Change discarded',
+  restored: 'Your unsaved changes are back.',
   undo: 'Undo',
   alerts: {
     writeRefused: 'The server refused a change. It is marked, so you can try again or discard it.',

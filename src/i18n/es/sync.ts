@@ -4,6 +4,7 @@ export const sync: typeof english = {
   notSaved: 'Este cambio solo está en este teléfono. El servidor no lo guardó.',
   notDeleted: 'El servidor no lo eliminó.',
   discarded: 'Cambio descartado',
+  restored: 'Se recuperaron tus cambios sin guardar.',
   undo: 'Deshacer',
   alerts: {
     writeRefused: 'El servidor rechazó un cambio. Quedó marcado para que lo reintentes o lo descartes.',

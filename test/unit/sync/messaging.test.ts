@@ -127,6 +127,19 @@ test('the list holds chats begun offline and drafts, also after a restart', asyn
   ]);
 });
 
+test('an old failed message neither hides a new one in the list nor holds its chat down', async () => {
+  const phone = await startPhone();
+  phone.server.failWrites((write) => (write.kind === 'message' ? 'denied' : null));
+  await phone.act(sendMessage('ana', 'Failed'));
+  phone.server.put('messages', messageFrom('bo', 'Later', Date.now() + 1000));
+  phone.server.put('messages', messageFrom('ana', 'Newest', Date.now() + 2000));
+  const previews = () => phone.read(selectChatList).map(({ last }) => last.body);
+  expect(previews()).toEqual(['Newest', 'Later']);
+
+  await phone.act(markRead('ana'));
+  expect(previews()).toEqual(['Failed', 'Later']);
+});
+
 test('an app that ends before the outbox has a message still has its draft', async () => {
   const phone = await startPhone();
   await phone.act(draftChanged({ peerId: 'ana', text: 'Nearly sent' }));

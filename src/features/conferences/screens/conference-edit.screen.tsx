@@ -4,7 +4,6 @@ import { useController } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/banner/banner';
 import { Button } from '@/components/ui/button/button';
-import { useLeaveGuard } from '@/components/ui/dialog/use-leave-guard.hook';
 import { FieldFrame } from '@/components/ui/field/field';
 import { FormPanel } from '@/components/ui/form-panel/form-panel';
 import type { StackRoutes } from '@/constants/routes';
@@ -15,6 +14,7 @@ import { withoutParticipant } from '@/src/domains/conferences/conference-form.ru
 import { isClosed } from '@/src/domains/conferences/conferences.rules';
 import { selectShownConferences } from '@/src/domains/conferences/conferences.selectors';
 import { saveConference } from '@/src/domains/conferences/conferences.service';
+import { useKeptForm } from '@/src/domains/outbox/components/use-kept-form.hook';
 import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
@@ -39,9 +39,10 @@ export function ConferenceEditScreen(): ReactNode {
   const { features, conferenceRooms } = useAppSelector(selectCompany);
   const [picking, setPicking] = useState(false);
 
-  const { control, formState, handleSubmit, setError } = useConferenceForm(source, again);
+  const form = useConferenceForm(source, again);
+  const { control, formState, handleSubmit, setError } = form;
   const { field: participants, fieldState } = useController({ control, name: 'participants' });
-  const leave = useLeaveGuard(formState.isDirty && !picking);
+  const leave = useKeptForm(`conference/${sourceId ?? ''}`, form, formState.isDirty && !picking);
   const { root: saveError, ...fieldErrors } = formState.errors;
 
   const save = handleSubmit(async (draft) => {

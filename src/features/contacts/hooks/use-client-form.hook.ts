@@ -2,12 +2,12 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo, useState } from 'react';
 import { useForm, type Control, type UseFormSetFocus } from 'react-hook-form';
 
-import { useLeaveGuard } from '@/components/ui/dialog/use-leave-guard.hook';
 import { clientFormSchema, type ClientForm } from '@/contracts/client-form';
 import type { Client, ClientDetails } from '@/contracts/clients';
 import { selectCompany } from '@/src/domains/account/account.selectors';
 import { formOf } from '@/src/domains/clients/clients.rules';
 import { saveClient } from '@/src/domains/clients/clients.service';
+import { useKeptForm } from '@/src/domains/outbox/components/use-kept-form.hook';
 import { useFailureWords } from '@/src/domains/shared/components/use-failure-words.hook';
 import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
@@ -39,8 +39,9 @@ export function useClientForm(client: Client | undefined, number: string): Clien
     () => formOf(opened ?? { phones: [{ label, number }] }, company.region),
     [opened, label, number, company.region],
   );
-  const { control, setFocus, setError, handleSubmit, formState } = useForm({ resolver, values });
-  const leave = useLeaveGuard(formState.isDirty);
+  const form = useForm({ resolver, values });
+  const { control, setFocus, setError, handleSubmit, formState } = form;
+  const leave = useKeptForm(`client/${opened?.id ?? number}`, form, formState.isDirty);
 
   // An untouched form follows changes from other devices; one that was typed in never moves.
   if (client && client !== opened && !formState.isDirty) setOpened(client);

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button/button';
 import { useDialogs } from '@/components/ui/dialog/dialog-host';
 import { signOut } from '@/src/domains/account/sign-out.service';
 import { selectOnCall } from '@/src/domains/calling/calling.selectors';
+import { selectDraftCount } from '@/src/domains/messaging/messaging.selectors';
 import { selectUnsentCount } from '@/src/domains/outbox/outbox.selectors';
 import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
@@ -12,7 +13,7 @@ export function SignOutButton(): ReactNode {
   const words = useText().settings.signOut;
   const dispatch = useAppDispatch();
   const dialogs = useDialogs();
-  const unsent = useAppSelector(selectUnsentCount);
+  const unsent = useAppSelector((state) => selectUnsentCount(state) + selectDraftCount(state));
   const onCall = useAppSelector(selectOnCall);
 
   const askThenSignOut = async (): Promise<void> => {
