@@ -33,7 +33,8 @@ test('a restart ends the call and the line returns; a changed password is tried 
   await asterisk.restart();
   await ada.next({ status: 'retrying' });
   await ada.next({ status: 'connected' });
-  await ada.next({ callId: lost, type: 'ended' });
+  // It ends or fails, by whether Asterisk is back within 20 s.
+  await expect.poll(() => ada.readAudio(lost)).toBeNull();
 
   const password = randomUUID();
   await asterisk.configure({ extensions: [{ ...ada.login, password }, ...asterisk.logins.slice(1)] });

@@ -1,14 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import {
-  answerNext,
-  connect,
-  expect,
-  expectConversation,
-  expectHearing,
-  expectNothingOpen,
-  test,
-} from './fixtures';
+import { answerNext, expect, expectConversation, expectHearing, expectNothingOpen, test } from './fixtures';
 
 const OUTAGE_MS = 10_000;
 /** A recovery that only looks right falls silent after 6 s. */

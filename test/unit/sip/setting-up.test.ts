@@ -147,6 +147,21 @@ describe('candidates', () => {
     expect(kindsIn((await dial()).invite)).toEqual(expected);
   });
 
+  test.each([2, 4, 6, 8, 10, 12])(
+    'one found %i ms into a quick answer is still in the next offer',
+    async (delayMs) => {
+      const { engine, events, peer } = await registeredEngine();
+      media.candidates = { host: delayMs };
+      const response = peer.newDialog().send('INVITE', { body: sdpOf() });
+      await pass(3);
+      const { callId } = await events.next({ type: 'incoming' });
+      engine.answer(callId);
+      await response();
+      engine.hold(callId, true);
+      expect(kindsIn(await peer.next({ method: 'INVITE' }))).toEqual(['host']);
+    },
+  );
+
   test('gathering ahead catches a slow relay, opens no microphone, and is given up when no call comes', async () => {
     const { engine, dial } = await registeredEngine({ iceServers });
     media.candidates = { host: 1, srflx: 500, relay: 900 };

@@ -67,10 +67,13 @@ export class MediaPath {
       return this.gathered();
     }
     this.triedOffer = null;
-    const applied = this.inTurn(() => this.setLocal('answer'));
-    if (!triedOffer) return applied.then(() => this.gathered());
+    const apply = () => this.inTurn(() => this.setLocal('answer'));
+    if (!triedOffer) return apply().then(() => this.gathered());
+    // First, because a candidate that comes while one description replaces another is in neither.
+    const trial = await this.gathered();
     // The real answer differs from the trial only in direction, so the caller need not wait for it.
-    return asTwoWay(await this.gathered());
+    void apply();
+    return asTwoWay(trial);
   }
 
   async accept(type: SdpType, sdp: string): Promise<void> {

@@ -58,7 +58,10 @@ class FakeConnection extends EventTarget {
     return this.transceivers.at(-1);
   }
 
-  async setLocalDescription({ type }) {
+  async setLocalDescription({ type, sdp }) {
+    if (type === 'answer') await new Promise((resolve) => setTimeout(resolve, 5));
+    // As in libwebrtc, a candidate found since the description was made is lost.
+    this.kinds = this.kinds.filter((kind) => sdp.includes(`typ ${kind}`));
     this.step(type, 'have-local-offer', 'have-remote-offer');
     if (this.iceGatheringState !== 'new') return;
     this.iceGatheringState = Object.keys(media.candidates).length > 0 ? 'gathering' : 'complete';
@@ -88,14 +91,14 @@ class FakeConnection extends EventTarget {
   }
 }
 
-export function registerGlobals() {
+function registerGlobals() {
   function RTCSessionDescription(description) {
     return description;
   }
   Object.assign(globalThis, { window: globalThis, RTCPeerConnection: FakeConnection, RTCSessionDescription });
 }
 
-export const mediaDevices = {
+const mediaDevices = {
   async getUserMedia() {
     await media.allowMicrophone();
     const track = { enabled: true, released: false };
@@ -103,3 +106,5 @@ export const mediaDevices = {
     return { getTracks: () => [track], release: () => (track.released = true) };
   },
 };
+
+export const reactNativeWebRtc = { registerGlobals, mediaDevices, RTCPeerConnection: FakeConnection };

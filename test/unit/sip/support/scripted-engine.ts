@@ -2,9 +2,9 @@ import { createInbox, waitingBy } from '@/test/support/engine/inbox';
 import { registrationFor } from '@/test/support/engine/registration';
 import { createScriptedPeer } from '@/test/support/engine/scripted-peer';
 
-import { media, sdpOf } from './fake-webrtc';
+import { media, reactNativeWebRtc, sdpOf } from './fake-webrtc';
 
-jest.mock('react-native-webrtc', () => require('./fake-webrtc'));
+jest.doMock('react-native-webrtc', () => reactNativeWebRtc);
 const { createSipEngine } = require('@/src/infrastructure/sip/sip-engine.adapter');
 
 export const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);
