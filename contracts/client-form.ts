@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { clientSchema, type ClientDetails } from './clients';
-import { classifyDialled, toE164, type DialRules } from './dialling';
+import { classifyDialled, toE164, type Dialled, type DialRules } from './dialling';
 
 export type ClientProblem =
   | 'nameMissing'
@@ -31,6 +31,13 @@ export function isEmail(text: string): boolean {
   return stored.email.safeParse(text).success && /^[^\s@<>,;]+@([^\s@<>,;.]+\.)+[^\s@<>,;.]+$/.test(text);
 }
 
+/** Stray zeros can give a number that would be read as another when it is dialled, so that counts as invalid. */
+export function readPhone(number: string, rules: DialRules): Dialled {
+  const dialled = classifyDialled(number, rules);
+  const unsteady = dialled.kind === 'external' && toE164(dialled.number, rules.region) !== dialled.number;
+  return unsteady ? { kind: 'invalid' } : dialled;
+}
+
 const rule = <Value>(holds: (value: Value) => boolean, problem: ClientProblem): z.core.$ZodCheck<Value> =>
   z.refine<Value>(holds, { error: problem, abort: true });
 
@@ -48,11 +55,9 @@ function readPhones(
   if (rows.every(({ number }) => number.trim() === '')) refuse(0, 'phoneMissing');
   const phones: Phones = [];
   rows.forEach(({ label, number }, row) => {
-    const dialled = classifyDialled(number, rules);
+    const dialled = readPhone(number, rules);
     if (dialled.kind === 'empty') return;
-    // Stray zeros can give a number that would be read as another when it is dialled.
-    const reachable = dialled.kind === 'external' && toE164(dialled.number, rules.region) === dialled.number;
-    if (!reachable) refuse(row, 'phoneInvalid');
+    if (dialled.kind !== 'external') refuse(row, 'phoneInvalid');
     else if (dialled.afterAnswer) refuse(row, 'phoneHasKeys');
     else if (phones.some((phone) => phone.number === dialled.number)) refuse(row, 'phoneRepeated');
     else phones.push({ label, number: dialled.number });

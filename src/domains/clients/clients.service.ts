@@ -49,6 +49,8 @@ export const readAddressBook = (): Thunk<Promise<AddressBookEntry[]>> => (_dispa
 export const importClients =
   (entries: readonly AddressBookEntry[], plainLabel: string): Thunk<Promise<ImportReport>> =>
   async (dispatch, getState) => {
+    // Repeats can be merged only with clients that have arrived.
+    if (getState().mirror.clients.cursor === null) throw new Failure('unreachable');
     const clients = Object.values(selectClients(getState()));
     const { added, extended, ...report } = planImport(
       entries,

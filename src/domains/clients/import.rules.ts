@@ -1,6 +1,6 @@
-import { isEmail, tidyLine } from '@/contracts/client-form';
+import { isEmail, readPhone, tidyLine } from '@/contracts/client-form';
 import type { Client, ClientDetails } from '@/contracts/clients';
-import { classifyDialled, type DialRules } from '@/contracts/dialling';
+import type { DialRules } from '@/contracts/dialling';
 import { LIMITS } from '@/contracts/limits';
 import type { AddressBookEntry } from '@/src/ports/device.port';
 
@@ -33,7 +33,7 @@ function readEntry(entry: AddressBookEntry, rules: DialRules, plainLabel: string
   // A phone holds only E.164, so "ext. 45" is kept in the note.
   const withKeys: string[] = [];
   for (const phone of entry.phones) {
-    const dialled = classifyDialled(phone.number, rules);
+    const dialled = readPhone(phone.number, rules);
     const label = clip(
       phone.label.replace(/^./, (first) => first.toUpperCase()),
       LIMITS.labelLength,

@@ -79,6 +79,7 @@ export const contacts = {
     noteTooLong: `Use at most ${counted(LIMITS.noteLength, 'character', 'characters')}`,
   },
   failures: {
+    unreachable: 'Your clients have not loaded yet, so nothing was imported. Try again when you are online.',
     limit_reached: `You can keep up to ${counted(LIMITS.clients, 'client', 'clients')}. Delete some to make room.`,
     storage_full: 'This device is out of storage, so nothing was changed. Free some space and try again.',
   },

@@ -81,6 +81,7 @@ export const contacts: typeof english = {
     noteTooLong: `Usa como máximo ${counted(LIMITS.noteLength, 'carácter', 'caracteres')}`,
   },
   failures: {
+    unreachable: 'Tus clientes aún no se han cargado, así que no se importó nada. Reinténtalo con conexión.',
     limit_reached: `Puedes tener hasta ${counted(LIMITS.clients, 'cliente', 'clientes')}. Elimina algunos para hacer sitio.`,
     storage_full:
       'Este dispositivo no tiene espacio, así que no se cambió nada. Libera espacio y reinténtalo.',

@@ -27,3 +27,14 @@ test('at the limit, additions are refused whole and edits still go through', asy
   expect(Object.keys(held)).toHaveLength(LIMITS.clients);
   expect(held[clients[0].id].company).toBe('Acme');
 });
+
+test('an import is refused while the clients that it may repeat have not arrived', async () => {
+  const ports = createFakePorts();
+  ports.server.put('clients', aClient('Ana', ['+12025550101']));
+  ports.server.setSync('failing');
+  const { store, stop } = await startSignedIn(ports);
+  await until(store, (state) => selectSyncState(state, 'clients') === 'failed');
+
+  const importing = store.dispatch(importClients([anEntry('Ana', ['2025550101'])], 'Other'));
+  await expect(importing.finally(stop)).rejects.toMatchObject({ reason: 'unreachable' });
+});

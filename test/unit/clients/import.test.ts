@@ -40,13 +40,13 @@ test('whatever is left out is reported with its reason', () => {
   const { added, skipped } = plan([
     anEntry(' ', [line(1)]),
     anEntry('Voicemail', ['*86']),
-    anEntry('Many', ['12', ...[1, 2, 3, 4, 5, 6, 7].map(line)]),
+    anEntry('Many', ['12', '+49 0030 1234567', ...[1, 2, 3, 4, 5, 6, 7].map(line)]),
     anEntry('', ['202-555-0109 x45'], { company: 'Acme' }),
   ]);
   expect(skipped).toEqual([
     { name: '', reason: 'noName', numbers: [line(1)] },
     { name: 'Voicemail', reason: 'noValidPhone', numbers: ['*86'] },
-    { name: 'Many', reason: 'invalidPhone', numbers: ['12'] },
+    { name: 'Many', reason: 'invalidPhone', numbers: ['12', '+49 0030 1234567'] },
     { name: 'Many', reason: 'tooManyPhones', numbers: [line(6), line(7)] },
   ]);
   expect(added.map(numbersOf)).toEqual([[1, 2, 3, 4, 5].map(line), [line(9)]]);

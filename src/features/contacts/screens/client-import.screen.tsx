@@ -24,7 +24,6 @@ export function ClientImportScreen(): ReactNode {
   const [report, setReport] = useState<ImportReport | null>(null);
   const [error, setError] = useState<string | null>(null);
   const [importing, startImport] = useTransition();
-  // Repeats can be merged only with clients that have arrived.
   const busy = useAppSelector((state) => selectSyncState(state, 'clients') === 'loading') || importing;
   const entries = typeof book === 'string' ? [] : book.filter(({ id }) => chosen.has(id));
   useLeaveGuard(entries.length > 0 && !report);
