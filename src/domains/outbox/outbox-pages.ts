@@ -48,8 +48,8 @@ export function createOutboxPages(scope: AccountScope): OutboxPages {
         const page = pageOf(name, values);
         index(page);
         items.push(...page.items.values());
-        if (condition === 'damaged') outdated.add(page);
-        if (condition === 'damaged' || condition === 'unreadable') whole = false;
+        if (condition === 'damaged' || condition === 'missing') outdated.add(page);
+        if (condition !== 'whole') whole = false;
       }
       return { items, whole };
     },

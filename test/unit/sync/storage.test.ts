@@ -198,3 +198,12 @@ test('an outbox page from a newer version of the app is told of and left as it i
   await phone.act(sendMessage('ana', 'one'));
   expect([phone.storage.values.get(key), phone.alert()]).toEqual([page, 'unsentDamaged']);
 });
+
+// On iOS a large value is a file of its own, which can go while its key stays.
+test('an outbox page that is listed but gone is told of, once', async () => {
+  const phone = await startPhone();
+  await phone.restart(() => phone.storage.values.set(accountKey('me', 'outbox/gone'), null));
+  expect(phone.alert()).toBe('unsentDamaged');
+  await phone.restart();
+  expect(phone.alert()).toBeUndefined();
+});
