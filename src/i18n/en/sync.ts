@@ -1,7 +1,7 @@
 export const sync = {
   notSaved: 'This change is only on this phone. The server did not save it.',
   notDeleted: 'The server did not delete this.',
-  discarded: 'Change discarded',
+  discarded: 'Discarded',
   restored: 'Your unsaved changes are back.',
   undo: 'Undo',
   alerts: {

@@ -3,7 +3,7 @@ import type { sync as english } from '../en/sync';
 export const sync: typeof english = {
   notSaved: 'Este cambio solo está en este teléfono. El servidor no lo guardó.',
   notDeleted: 'El servidor no lo eliminó.',
-  discarded: 'Cambio descartado',
+  discarded: 'Descartado',
   restored: 'Se recuperaron tus cambios sin guardar.',
   undo: 'Deshacer',
   alerts: {

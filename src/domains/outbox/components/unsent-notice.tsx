@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner/banner';
 import { ButtonPair } from '@/components/ui/button-pair/button-pair';
-import { useToast } from '@/components/ui/toast/toast';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
 import { useAppDispatch, useAppSelector } from '../../shared/components/use-store.hook';
 import { selectUnsentFor } from '../outbox.selectors';
-import { discardWrite, enqueue, retryWrite } from '../outbox.service';
+import { retryWrite } from '../outbox.service';
 import { unsentNoticeStyles } from './unsent-notice.styles';
+import { useDiscard } from './use-discard.hook';
 
 interface UnsentNoticeProps {
   /** The id of a client, call or conference, or `settings` or `presence`. */
@@ -24,16 +24,9 @@ export function UnsentNotice({ recordId, message }: UnsentNoticeProps): ReactNod
   const styles = useStyles(unsentNoticeStyles);
   const { common, sync } = useText();
   const dispatch = useAppDispatch();
-  const toast = useToast();
+  const discard = useDiscard();
   const item = useAppSelector((state) => selectUnsentFor(state, recordId));
   if (item?.status !== 'failed') return null;
-
-  const undo = (): void =>
-    void dispatch(enqueue(item.write)).catch(() => toast({ fill: 'red', message: common.alerts.unexpected }));
-  const discard = (): void => {
-    dispatch(discardWrite(item.id));
-    toast({ message: sync.discarded, action: { label: sync.undo, onPress: undo } });
-  };
 
   return (
     <View style={styles.notice}>
@@ -42,7 +35,7 @@ export function UnsentNotice({ recordId, message }: UnsentNoticeProps): ReactNod
         message={message ?? (item.write.kind === 'delete' ? sync.notDeleted : sync.notSaved)}
       />
       <ButtonPair
-        secondary={{ label: common.discard, accent: 'red', onPress: discard }}
+        secondary={{ label: common.discard, accent: 'red', onPress: () => discard(recordId) }}
         primary={{ label: common.retry, onPress: () => dispatch(retryWrite(item.id)) }}
       />
     </View>
