@@ -1,6 +1,10 @@
 import { watchCallAudio } from '@/src/domains/calling/audio.watcher';
 import { watchFinishedCalls, watchUnfinishedCalls } from '@/src/domains/calling/call-log.watcher';
-import { watchCallNotices, watchNoticeAnswers } from '@/src/domains/calling/call-notices.watcher';
+import {
+  watchCallNotices,
+  watchNoticeAnswers,
+  watchRefusal,
+} from '@/src/domains/calling/call-notices.watcher';
 import { callingSlice } from '@/src/domains/calling/calling.slice';
 import { watchCalls, watchHoldAndMute, watchOutcome } from '@/src/domains/calling/calls.watcher';
 import { lineSlice } from '@/src/domains/calling/line.slice';
@@ -21,6 +25,7 @@ export const callingWiring: Wiring = {
     watchCallAudio,
     watchLine,
     watchCallNotices,
+    watchRefusal,
     watchReportedCalls,
     watchMissedNotices,
   ],

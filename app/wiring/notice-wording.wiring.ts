@@ -17,6 +17,8 @@ function describeNotice(notice: DeviceNotice, { text, dates }: Wording): { title
         title: words.missedCall(notice.caller ?? text.calls.privateNumber),
         body: text.calls.reasons[notice.reason],
       };
+    case 'line_refused':
+      return { title: text.settings.line.conditions.refused, body: text.settings.line.signInNeeded };
     case 'message':
       return { title: notice.senderName, body: notice.body };
     default:

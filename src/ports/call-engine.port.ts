@@ -9,6 +9,8 @@ export interface Registration extends SipLogin, Pick<LineSettings, 'socketUrl' |
   displayName: string;
   /** The same across restarts, so that the phone system replaces this phone's old contact. */
   deviceId: string;
+  /** Changes when the user enters the password again. One that was refused is then tried afresh. */
+  loginVersion: number;
   /** Whether a transfer that the far end asks for may be followed to this number. */
   mayFollowTransfer(number: string): boolean;
 }

@@ -7,6 +7,7 @@ import type { Listener, Unsubscribe } from './subscription';
 export type DeviceNotice = { id: string } & (
   | { kind: 'incoming_call'; callId: string; caller: string | null }
   | { kind: 'missed_call'; caller: string | null; reason: EndReason }
+  | { kind: 'line_refused' }
   | { kind: 'message'; peerId: string; senderName: string; body: string }
   | {
       kind: Exclude<Notice['kind'], 'missed_call'> | 'conference_reminder';

@@ -42,6 +42,15 @@ export const watchCallNotices: AccountWatcher = ({ ports: { push, device }, getS
   });
 };
 
+const REFUSAL_NOTICE = { id: 'line-refused', kind: 'line_refused' } as const;
+
+/** A refused line stays down until the user acts, and off screen they cannot see the header. */
+export const watchRefusal: AccountWatcher = ({ ports: { push }, onChange }) =>
+  onChange(
+    (state) => state.line.status === 'refused' && !selectForeground(state),
+    (isUnseen) => void (isUnseen ? push.show(REFUSAL_NOTICE) : push.dismiss(REFUSAL_NOTICE.id)),
+  );
+
 /** Answer or Decline may be pressed before the app knows of the call. It then waits for as long as a ring lasts. */
 export const watchNoticeAnswers: AccountWatcher = ({ dispatch, getState, onAction, onChange }) => {
   let waiting: (NoticeResponse & { callId: string; until: number }) | null = null;

@@ -3,6 +3,7 @@ import { mainEmergencyNumber } from '@/contracts/emergency';
 
 import { selectAccount, selectCompany, selectPaused } from '../account/account.selectors';
 import { selectPermissions } from '../account/permissions.slice';
+import { changeSession } from '../account/session.service';
 import { selectPersonByNumber } from '../directory/directory.selectors';
 import { peerOf } from '../history/history.rules';
 import { alertRaised, type AlertCodes } from '../shared/alerts.slice';
@@ -75,6 +76,8 @@ const handOffEmergency =
   (number: string, byPhoneSystem: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { device }) => {
     if (await device.openDialler(number)) return;
+    // A pause must stop neither this call nor the call back.
+    void dispatch(changeSession({ paused: false }));
     const state = getState();
     if (selectLineObstacle(state) || selectPermissions(state).microphone === 'denied') {
       dispatch(alertRaised('emergencyUnreachable'));

@@ -13,25 +13,26 @@ import { selectPersonByNumber } from '../directory/directory.selectors';
 import { selectChoicesRestored } from '../mirror/mirror.selectors';
 import { networkChanged, selectForeground } from '../shared/surroundings.slice';
 import type { AccountWatcher } from '../shared/watcher.types';
-import { selectOnCall } from './calling.selectors';
+import { selectLiveCalls } from './calling.selectors';
 import { lineChanged } from './line.slice';
 
 const selectLinePlan = createSelector(
   [
     selectAccount,
     selectLineSettings,
-    selectLoginVersion,
-    // Pausing lets a call in progress finish.
-    (state) => selectPaused(state) && !selectOnCall(state),
+    // Pausing lets the calls in progress finish.
+    (state) => selectPaused(state) && selectLiveCalls(state).length === 0,
     // No call may arrive before a stored do-not-disturb is known.
     selectChoicesRestored,
   ],
-  (account, settings, loginVersion, off, ready) => ({ account, settings, loginVersion, off, ready }),
+  (account, settings, off, ready) => ({ account, settings, off, ready }),
 );
 
 export const watchLine: AccountWatcher = (scope) => {
   const { ports, identity, dispatch, getState, keep, onAction, onChange, signal } = scope;
   const { engine } = ports;
+  /** Undefined until it has been read. */
+  let login: (SipLogin & { loginVersion: number }) | null | undefined;
 
   keep(
     engine.onLine((event) => {
@@ -40,30 +41,32 @@ export const watchLine: AccountWatcher = (scope) => {
     }),
   );
 
-  const register = ({ account, settings }: ReturnType<typeof selectLinePlan>, login: SipLogin): void =>
-    engine.register({
-      ...login,
-      socketUrl: settings.socketUrl,
-      iceServers: settings.iceServers,
-      domain: account.domain,
-      extension: account.extension,
-      displayName: account.displayName,
-      deviceId: identity.deviceId,
-      mayFollowTransfer: (number) => selectPersonByNumber(getState(), number)?.kind === 'colleague',
-    });
-
-  onChange(selectLinePlan, async (plan) => {
-    if (plan.off) {
-      dispatch(lineChanged({ status: 'off' }));
-      return engine.unregister();
+  const followPlan = (): void => {
+    const { account, settings, off, ready } = selectLinePlan(getState());
+    if (off || login === null) {
+      void engine.unregister();
+      dispatch(lineChanged({ status: off ? 'off' : 'refused' }));
+    } else if (ready && login) {
+      engine.register({
+        ...login,
+        socketUrl: settings.socketUrl,
+        iceServers: settings.iceServers,
+        domain: account.domain,
+        extension: account.extension,
+        displayName: account.displayName,
+        deviceId: identity.deviceId,
+        mayFollowTransfer: (number) => selectPersonByNumber(getState(), number)?.kind === 'colleague',
+      });
     }
-    if (!plan.ready) return;
+  };
+
+  onChange(selectLinePlan, followPlan);
+  onChange(selectLoginVersion, async (loginVersion) => {
     // A login that cannot be read is mended as a missing one is: by entering the password again.
-    const login = await dispatch(readSipLogin()).catch(() => null);
-    if (signal.aborted || plan !== selectLinePlan(getState())) return;
-    if (login) return register(plan, login);
-    await engine.unregister();
-    dispatch(lineChanged({ status: 'refused' }));
+    const stored = await dispatch(readSipLogin()).catch(() => null);
+    if (signal.aborted || loginVersion !== selectLoginVersion(getState())) return;
+    login = stored && { ...stored, loginVersion };
+    followPlan();
   });
 
   onAction(networkChanged, () => engine.checkConnection());

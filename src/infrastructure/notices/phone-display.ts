@@ -8,6 +8,7 @@ import type { NoticeDisplay, Respond } from './notice-display.types';
 function channelOf({ kind }: DeviceNotice): keyof NoticeWording['channels'] {
   if (kind === 'incoming_call') return 'calls';
   if (kind === 'missed_call') return 'missedCalls';
+  if (kind === 'line_refused') return 'line';
   return kind === 'message' ? 'messages' : 'conferences';
 }
 

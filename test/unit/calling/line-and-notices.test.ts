@@ -41,6 +41,39 @@ describe('the line', () => {
     expect([phone.line(), phone.engine.registration.password]).toEqual(['connected', password]);
   });
 
+  test('tells the engine when the same password was entered again', async () => {
+    const { loginVersion } = phone.engine.registration;
+    phone.dispatch(sessionSettled(sampleSession));
+    await pass();
+    expect(phone.engine.registration.loginVersion).toBeGreaterThan(loginVersion);
+  });
+
+  test('keeps a call when new settings come while the secret store cannot be read', async () => {
+    phone.dispatch(takeCall(phone.engine.incoming()));
+    phone.secrets.get = () => Promise.reject(new Error('The keystore is busy.'));
+    await change({ line: { ...sampleSession.line, iceServers: [{ urls: ['stun:pbx.example.com'] }] } });
+    expect([phone.line(), phone.engine.calls.size]).toEqual(['connected', 1]);
+  });
+
+  test('that is refused off screen says so in a notice, since it will not ring again by itself', () => {
+    const kinds = () => phone.push.notices.map(({ notice }) => notice.kind);
+    phone.device.setForeground(false);
+    phone.engine.setStatus('refused');
+    expect([kinds(), phone.push.awakeFor]).toEqual([['line_refused'], null]);
+    phone.device.setForeground(true);
+    expect(kinds()).toEqual([]);
+  });
+
+  test('declines nobody for the user when a pause takes effect', async () => {
+    const callId = phone.dispatch(placeCall('201'));
+    await change({ paused: true });
+    const waiting = phone.engine.incoming();
+    phone.dispatch(hangUp(callId));
+    phone.engine.end(waiting, 'caller_hung_up');
+    expect(await phone.history()).toContainEqual(expect.objectContaining({ state: 'missed' }));
+    expect(phone.line()).toBe('off');
+  });
+
   test('is off while paused, once the call in progress has ended', async () => {
     const callId = phone.dispatch(placeCall('201'));
     await change({ paused: true });

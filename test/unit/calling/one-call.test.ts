@@ -134,6 +134,14 @@ describe('an emergency number', () => {
     await phone.dispatch(callEmergencyServices());
     expect(phone.alert()).toBe('emergencyUnreachable');
   });
+
+  test('switches a paused line back on where there is no dialler', async () => {
+    phone.stop();
+    phone = await startPhone({ paused: true });
+    phone.device.hasDialler = false;
+    await phone.dispatch(callEmergencyServices());
+    expect([phone.line(), phone.select(selectCurrentCall)?.peer.peerNumber]).toEqual(['connected', '911']);
+  });
 });
 
 describe('an incoming call', () => {

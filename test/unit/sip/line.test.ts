@@ -38,6 +38,27 @@ test.each([401, 403])('a password refused with %i is tried twice, whatever happe
   expect(new Set(tries()).size).toBe(2);
 });
 
+test('a refused password is tried again once the user has entered it again', async () => {
+  const { engine, events, peer, registration } = createScriptedEngine();
+  const accept = peer.habits.REGISTER;
+  peer.habits.REGISTER = (request) => peer.reply(request, 403);
+  engine.register({ ...registration, loginVersion: 1 });
+  await events.next({ status: 'refused' });
+  peer.habits.REGISTER = accept;
+  engine.register({ ...registration, loginVersion: 2 });
+  await pass(50);
+  expect(statusesIn(events).at(-1)).toBe('connected');
+});
+
+test('a socket that loses its race with a probe does not stay open', async () => {
+  const { engine, events, network } = await registeredEngine();
+  network.delayMs = 200;
+  engine.checkConnection();
+  await pass(5000);
+  expect(network.sockets.map(({ closed }) => !!closed)).toEqual([false, true]);
+  expect(statusesIn(events)).toEqual(['connecting', 'connected']);
+});
+
 test('a socket that stalls is noticed with no hint, and the same contact is registered again', async () => {
   const { events, network, peer } = await registeredEngine();
   network.stall();

@@ -32,6 +32,8 @@ interface LineOwner {
   linkChanged(up: boolean): void;
 }
 
+const LOGIN_PARTS = ['username', 'password', 'loginVersion'] as const;
+
 /** One extension's standing with its phone system, from sign-in to sign-out. */
 export class Line {
   readonly link: Link;
@@ -70,7 +72,7 @@ export class Line {
     if (!this.registrar) return;
     this.agent.setLogin(next);
     const moved = next.socketUrl !== previous.socketUrl;
-    if (!moved && next.username === previous.username && next.password === previous.password) return;
+    if (!moved && LOGIN_PARTS.every((part) => next[part] === previous[part])) return;
     if (this.registrar.isRefused) this.report('connecting');
     this.registrar.loginChanged();
     if (this.link.isUp && !moved) this.registrar.register();

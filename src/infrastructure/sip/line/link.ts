@@ -145,6 +145,8 @@ export class Link {
 }
 
 function discard(socket: WebSocket) {
-  socket.onopen = socket.onclose = socket.onmessage = null;
+  socket.onclose = socket.onmessage = null;
+  // React Native on Android cannot close a socket that is still opening.
+  socket.onopen = () => socket.close();
   socket.close();
 }

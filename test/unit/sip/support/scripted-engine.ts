@@ -32,11 +32,13 @@ function createNetwork(peer) {
         url,
         at: Date.now(),
         send: (text) => carry(() => receive(text)),
-        close: () => (socket.closed = true),
-        fail: () => socket.close() && socket.onclose?.(),
+        // As on Android, where closing a socket that is still opening does nothing.
+        close: () => (socket.closed ||= socket.opened),
+        open: () => !socket.closed && (socket.opened = true) && socket.onopen?.(),
+        fail: () => (socket.closed = true) && socket.onclose?.(),
       };
       network.sockets.push(socket);
-      setTimeout(() => (network.isUp ? socket.onopen?.() : socket.fail()), 6 * network.delayMs);
+      setTimeout(() => (network.isUp ? socket.open() : socket.fail()), 6 * network.delayMs);
       return socket;
     },
   };
