@@ -47,6 +47,8 @@ export interface Sharing {
   /** `copied` where there is no share sheet and the text went to the clipboard. */
   shareText(text: string): Promise<'shared' | 'copied'>;
   shareFile(file: { name: string; mimeType: string; content: string }): Promise<void>;
+  /** Removes the app's own copies of the files that it has shared. */
+  forgetFiles(): Promise<void>;
 }
 
 export interface Device {

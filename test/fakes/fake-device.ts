@@ -84,5 +84,6 @@ export function createFakeSharing() {
       return 'shared' as const;
     },
     shareFile: async (file: (typeof files)[number]) => void files.push(file),
+    forgetFiles: async () => void files.splice(0),
   };
 }

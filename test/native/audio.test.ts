@@ -112,7 +112,7 @@ if (isAndroid) {
     const [chime, mobileCall, regained, music] = [-3, -2, 1, -1];
     for (const eventCode of [chime, mobileCall, regained, music]) emit('onAudioFocusChange', { eventCode });
     expect(interruptions).toEqual([true, false]);
-    expect(InCallManager.requestAudioFocusJS).toHaveBeenCalledTimes(1);
+    expect(InCallManager.start).toHaveBeenCalledTimes(2);
   });
 
   test('a call keeps its audio when the app is swiped away', async () => {
@@ -149,6 +149,18 @@ if (isAndroid) {
     expect(InCallManager.stopProximitySensor).toHaveBeenCalledTimes(1);
     reroute([], 'Receiver');
     expect(InCallManager.startProximitySensor).toHaveBeenCalledTimes(1);
+  });
+
+  test("a ring is not left at the ear when the library restores the last call's mode late", async () => {
+    audio.setInCall(true);
+    await settled();
+    const { audioMode } = phone;
+    audio.setInCall(false);
+    await settled();
+    Object.assign(phone, { audioMode });
+    audio.play('ringtone');
+    await settled();
+    expect(phone.audioMode).toMatchObject({ allowsRecording: false, playsInSilentMode: false });
   });
 
   test('a mobile call interrupts', () => {

@@ -85,6 +85,15 @@ test('a change of network is reported, a change of signal is not, and nobody is 
   expect([...(await requestsAtStart), ...fetchSpy.mock.calls]).toEqual([]);
 });
 
+test('a network that came back while the app was suspended is found on return', async () => {
+  const network = collect(device.onNetwork);
+  emit('netInfo.networkStatusDidChange', { type: 'none', details: null, isConnected: false });
+  (['background', 'active'] as const).forEach(moveApp);
+  await settled();
+  network.stop();
+  expect(network.values.slice(-2)).toEqual([false, true]);
+});
+
 test('the link that opened the app comes first, then later ones', async () => {
   Linking.getInitialURL.mockResolvedValueOnce('tel:201');
   const links = collect(device.onLink);
@@ -96,11 +105,25 @@ test('the link that opened the app comes first, then later ones', async () => {
 
 test("an emergency number goes to the phone's own dialler, never by a link that Longcord opens", async () => {
   const dialler = isAndroid ? expoModules.LongcordHandset.openDialler : Linking.openURL;
-  dialler.mockResolvedValueOnce(true).mockRejectedValueOnce(new Error('No dialler'));
-  expect([await device.openDialler('911'), await device.openDialler('911')]).toEqual([true, false]);
+  dialler.mockResolvedValueOnce(true);
+  expect(await device.openDialler('911')).toBe(true);
   expect(dialler).toHaveBeenCalledWith(isAndroid ? '911' : 'tel:911');
-  expect(Linking.openURL).toHaveBeenCalledTimes(isAndroid ? 0 : 2);
+  expect(Linking.openURL).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
 });
+
+if (isAndroid) {
+  test('a device where no app takes the number has no dialler', async () => {
+    expoModules.LongcordHandset.openDialler.mockRejectedValueOnce(new Error('No activity found'));
+    expect(await device.openDialler('911')).toBe(false);
+  });
+} else {
+  test("Cancel on an iPhone's prompt is not a missing dialler, and an iPad has none", async () => {
+    Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+    expect(await device.openDialler('911')).toBe(true);
+    jest.spyOn(Platform, 'isPad', 'get').mockReturnValueOnce(true);
+    expect(await device.openDialler('911')).toBe(false);
+  });
+}
 
 test('ids and secrets are random', () => {
   expect(device.platform).toBe(Platform.OS);
@@ -135,7 +158,10 @@ test('text and files go to the share sheet, and a file name cannot leave the cac
     await sharing.shareFile({ name: '../Q3 plan.ics', mimeType: 'text/calendar', content });
   }
   const [address, options] = expoModules.ExpoSharing.shareAsync.mock.lastCall;
-  expect(address).toMatch(/cache\/[^/]+\.ics$/);
+  expect(address).toMatch(/cache\/shared\/[^/]+\.ics$/);
   expect(options).toEqual({ mimeType: 'text/calendar' });
   expect(await new File(address).text()).toBe('second');
+
+  for (let times = 0; times < 2; times++) await sharing.forgetFiles();
+  expect(new File(address).exists).toBe(false);
 });

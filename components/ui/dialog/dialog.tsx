@@ -19,6 +19,7 @@ export function Dialog({ question, onAnswer }: DialogProps): ReactNode {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={() => onAnswer(null)}
     >

@@ -56,6 +56,7 @@ export const signOut = (): Thunk<Promise<void>> => async (dispatch, getState, po
   const steps = await Promise.allSettled([
     ports.engine.unregister(),
     ports.push.unregisterToken(),
+    ports.sharing.forgetFiles(),
     ports.secrets.remove(SECRET_KEYS.sipLogin),
     retireDeviceSecret(ports.secrets),
     dispatch(forgetStoredAccounts()),

@@ -1,6 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { getRandomValues } from 'expo-crypto';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { Device } from '@/src/ports/device.port';
 
@@ -22,20 +22,31 @@ export function createDevice(): Device {
     ...createCommonDevice(),
     platform: Platform.OS === 'android' ? 'android' : 'ios',
     runAlone: () => Promise.resolve(),
-    openDialler(number) {
+    async openDialler(number) {
       // On Android a `tel:` link could lead straight back here, since Longcord opens those too.
-      const opening =
-        androidHandset?.openDialler(number) ?? Linking.openURL(`tel:${number}`).then(() => true);
-      return opening.catch(() => false);
+      if (androidHandset) return androidHandset.openDialler(number).catch(() => false);
+      if (Platform.OS === 'ios' && Platform.isPad) return false;
+      // This can fail for a Cancel on the iPhone's prompt, after which no other way may be tried.
+      await Promise.allSettled([Linking.openURL(`tel:${number}`)]);
+      return true;
     },
     showOverLockScreen: (shown) => androidHandset?.showOverLockScreen(shown),
     onNetwork(listener) {
       let network: string | undefined;
-      return NetInfo.addEventListener((state) => {
+      const stopListening = NetInfo.addEventListener((state) => {
         if (identify(state) === network) return;
         network = identify(state);
         listener(state.isConnected !== false);
       });
+      // iOS tells a suspended app of no change, then or later.
+      const returns = AppState.addEventListener(
+        'change',
+        (state) => state === 'active' && void NetInfo.refresh(),
+      );
+      return () => {
+        stopListening();
+        returns.remove();
+      };
     },
     onLink(listener) {
       let listening = true;

@@ -20,5 +20,6 @@ export function createSharing(): Sharing {
       const href = `data:${mimeType};charset=utf-8,${encodeURIComponent(content)}`;
       Object.assign(document.createElement('a'), { href, download: name }).click();
     },
+    forgetFiles: async () => undefined,
   };
 }

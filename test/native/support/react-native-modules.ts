@@ -29,8 +29,8 @@ Object.assign(NativeModules.RNCNetInfo, {
 export const nativeModules = Object.assign(NativeModules, {
   InCallManager: {
     ...spies('setForceSpeakerphoneOn startProximitySensor stopProximitySensor'),
-    ...(isAndroid && spies('chooseAudioRoute requestAudioFocusJS')),
-    start: () => (phone.callSession = true),
+    ...(isAndroid && spies('chooseAudioRoute')),
+    start: jest.fn(() => (phone.callSession = true)),
     stop: () => (phone.callSession = false),
     startRingtoneWithVibration: startRingtone,
     stopRingtone: () => phone.sounds.delete('ringtone'),

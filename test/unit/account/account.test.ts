@@ -73,12 +73,13 @@ it('signs out offline, leaves nothing, and tells the server once there is a netw
   await withUnsentMessage();
   const { ports } = app;
   const deviceSecret = ports.secrets.values.get(SECRET_KEYS.device);
+  await ports.sharing.shareFile({ name: 'plan.ics', mimeType: 'text/calendar', content: 'PIN' });
   ports.server.answer('releaseDevice', () => Promise.reject(new Failure('unreachable')));
   await app.store.dispatch(signOut());
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(stage()).toBe('setup');
-  expect([ports.engine.registration, ports.push.token]).toEqual([null, null]);
+  expect([ports.engine.registration, ports.push.token, ports.sharing.files]).toEqual([null, null, []]);
   expect([...ports.storage.values.keys()]).toEqual([PREFERENCES_KEY]);
   expect([...ports.secrets.values.keys()]).toEqual([SECRET_KEYS.retiredDevices]);
   expect(JSON.stringify(app.store.getState())).not.toMatch(/Typed on the train|Sam Rivera/);

@@ -43,8 +43,9 @@ export function createAndroidAudio(isTalking: () => boolean): PhoneAudio {
     routes = { available, currentId: available.find(({ id }) => id === selectedAudioDevice)?.id ?? null };
   });
   // A music player never gives the audio back, so the call takes it, as a mobile call would.
+  // Not by `requestAudioFocus`, whose claim would outlast the call.
   on('onAudioFocusChange', ({ eventCode }) => {
-    if (isTalking() && eventCode === FOCUS.lost) void InCallManager.requestAudioFocus();
+    if (isTalking() && eventCode === FOCUS.lost) InCallManager.start();
   });
   // The library ends its session with the window, though the call goes on.
   androidHandset?.addListener('onWindowClosed', () => isTalking() && InCallManager.start());

@@ -1,4 +1,5 @@
 import { requireNativeModule } from 'expo';
+import { setAudioModeAsync } from 'expo-audio';
 import { Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 
@@ -26,6 +27,14 @@ const ROUTES: { kind: AudioRoute['kind']; ports: string[] }[] = [
 
 const RING_VIBRATION = [0, 1500];
 
+const modeFor: PhoneAudio['modeFor'] = (talking) => ({
+  interruptionMode: talking ? 'doNotMix' : 'mixWithOthers',
+  playsInSilentMode: talking,
+  shouldPlayInBackground: talking,
+  allowsRecording: talking,
+  shouldRouteThroughEarpiece: talking,
+});
+
 function readRoutes(session: AudioSessionModule): AudioRoutes {
   const kindsOf = (present: string[]): AudioRoute['kind'][] =>
     ROUTES.filter(({ ports }) => ports.some((port) => present.includes(port))).map(({ kind }) => kind);
@@ -49,15 +58,11 @@ export function createIosAudio(isTalking: () => boolean): PhoneAudio {
   });
 
   return {
-    modeFor: (talking) => ({
-      interruptionMode: talking ? 'doNotMix' : 'mixWithOthers',
-      playsInSilentMode: talking,
-      shouldPlayInBackground: talking,
-      allowsRecording: talking,
-      shouldRouteThroughEarpiece: talking,
-    }),
+    modeFor,
     startSound(sound) {
       if (sound !== 'ringtone') return playSoundFile(sound);
+      // After a call InCallManager restores the talking mode on a queue of its own, and may have had the last word.
+      void Promise.allSettled([setAudioModeAsync(modeFor(false))]);
       const stopFile = playSoundFile(sound);
       Vibration.vibrate(RING_VIBRATION, true);
       return () => {
