@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { useToast } from '@/components/ui/toast/toast';
-import { selectLatestAlert, type AlertCodes } from '@/src/domains/shared/alerts.slice';
-import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
+import { alertShown, selectLatestAlert, type AlertCodes } from '@/src/domains/shared/alerts.slice';
+import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import type { Dictionary } from '@/src/i18n/en';
 import { useText } from '@/src/i18n/use-text.hook';
 
@@ -29,6 +29,7 @@ function alertWords({
 /** Puts the alerts that domains raise into words. */
 export function AlertToasts(): ReactNode {
   const alert = useAppSelector(selectLatestAlert);
+  const dispatch = useAppDispatch();
   const toast = useToast();
   const text = useText();
   const show = useEffectEvent((code: keyof AlertCodes) =>
@@ -36,7 +37,9 @@ export function AlertToasts(): ReactNode {
   );
 
   useEffect(() => {
-    if (alert) show(alert.code);
-  }, [alert]);
+    if (!alert) return;
+    show(alert.code);
+    dispatch(alertShown());
+  }, [alert, dispatch]);
   return null;
 }

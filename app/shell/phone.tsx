@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { CrashGuard } from '@/components/ui/crash-guard/crash-guard';
 import { useDialogs } from '@/components/ui/dialog/dialog-host';
 import { Inert } from '@/components/ui/inert/inert';
 import { useStyles } from '@/hooks/use-styles.hook';
@@ -16,7 +15,6 @@ import { MicrophoneSheet } from '@/src/features/settings';
 import { NavigationRoot } from '../navigation/navigation-root';
 import { PhoneNavigator } from '../navigation/phone.navigator';
 import { Frame } from './frame';
-import { Crashed } from './guarded';
 import { shellStyles } from './shell.styles';
 
 /** Apart from Phone, so that a call's start does not draw the screens under it again. */
@@ -52,15 +50,7 @@ export function Phone(): ReactNode {
             <PhoneNavigator />
           </Frame>
         </Coverable>
-        <CrashGuard
-          fallback={(retry) => (
-            <View style={styles.cover}>
-              <Crashed onRetry={retry} />
-            </View>
-          )}
-        >
-          <CallOverlay />
-        </CrashGuard>
+        <CallOverlay />
       </NavigationRoot>
     </GestureHandlerRootView>
   );

@@ -6,7 +6,6 @@ export const shellStyles = ({ colors, space, size, radius }: Theme) =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: colors.page },
     chrome: { flex: 1, backgroundColor: colors.chrome },
-    cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.page },
     offline: {
       flexDirection: 'row',
       alignItems: 'center',

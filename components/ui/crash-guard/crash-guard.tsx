@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 interface CrashGuardProps {
-  fallback(retry: () => void): ReactNode;
+  fallback?(retry: () => void): ReactNode;
   children: ReactNode;
 }
 
@@ -15,7 +15,7 @@ export class CrashGuard extends Component<CrashGuardProps, { crashed: boolean }>
 
   override render(): ReactNode {
     return this.state.crashed
-      ? this.props.fallback(() => this.setState({ crashed: false }))
+      ? this.props.fallback?.(() => this.setState({ crashed: false }))
       : this.props.children;
   }
 }

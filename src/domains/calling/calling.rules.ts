@@ -88,8 +88,13 @@ function advanceCall(calls: Calls, call: Call, event: OneCallEvent, at: number):
       return change({ muted: event.muted });
     case 'transferAsked':
       return change({ transferring: answered, transferFault: null });
-    case 'transferFailed':
-      return answered ? turnTo(change({ transferring: false, transferFault: event.reason }), call.id) : calls;
+    case 'transferFailed': {
+      if (!answered) return calls;
+      const kept = change({ transferring: false, transferFault: event.reason });
+      // The target may ring for long, and the user may be talking to the next caller by now.
+      const current = calls.live.find(({ id }) => id === calls.currentId);
+      return current === call || current?.consultFor === call.id ? turnTo(kept, call.id) : kept;
+    }
     case 'peerChanged': {
       const isSame = event.peer.peerNumber === call.peer.peerNumber;
       return isSame && call.peer.peerName ? calls : change({ peer: event.peer });

@@ -6,6 +6,7 @@ import {
   type WithSlice,
 } from '@reduxjs/toolkit';
 
+import { openingShown } from '../shared/openings.slice';
 import { advance, NO_CALLS } from './calling.rules';
 import type { CallsEvent } from './calling.types';
 
@@ -23,6 +24,9 @@ export const callingSlice = createSlice({
         advance(original(calls) ?? calls, payload.event, payload.at),
     },
   },
+  // The screen that a notice or a link asked for must not open under the call's.
+  extraReducers: (builder) =>
+    builder.addCase(openingShown, (calls) => ({ ...calls, minimised: true, outcome: null })),
 });
 
 export const { happened } = callingSlice.actions;

@@ -19,11 +19,14 @@ export const alertsSlice = createSlice({
     alertRaised(state, { payload }: PayloadAction<keyof AlertCodes>) {
       state.latest = { code: payload };
     },
+    alertShown(state) {
+      state.latest = null;
+    },
   },
   selectors: { selectLatestAlert: (state) => state.latest },
 });
 
-export const { alertRaised } = alertsSlice.actions;
+export const { alertRaised, alertShown } = alertsSlice.actions;
 export const { selectLatestAlert } = alertsSlice.selectors;
 
 declare module '@/src/domains/shared/store.types' {

@@ -5,6 +5,14 @@ import { placeCall } from '@/src/domains/calling/calling.service';
 
 import { button, happen, showPhone, tap } from './show-phone';
 
+const mockBadge = { crashes: false };
+jest.mock('@/src/features/calls/components/quality-badge', () => ({
+  QualityBadge(props) {
+    if (mockBadge.crashes) throw new Error('The call screen crashed.');
+    return jest.requireActual('@/src/features/calls/components/quality-badge').QualityBadge(props);
+  },
+}));
+
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const heading = (name) => expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 
@@ -87,6 +95,32 @@ test('call waiting, swap and an added call', async () => {
   heading('Nora Quill');
   await tap('Add call', /Bruno Salcedo/);
   heading('Bruno Salcedo');
+});
+
+test('a tap on End that comes just after the other side hung up spares the held call', async () => {
+  const { phone } = await talking();
+  const second = await happen(() => phone.engine.incoming({ number: '201' }));
+  await tap('Answer');
+  await happen(() => phone.engine.end(second));
+  await tap('End');
+  expect(phone.engine.calls.size).toBe(1);
+  await happen(() => {}, 1000);
+  await tap('End');
+  expect(phone.engine.calls.size).toBe(0);
+});
+
+test('a call whose screen keeps crashing can be ended, and the next one can be answered', async () => {
+  const { phone, emit } = await talking();
+  const logging = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  mockBadge.crashes = true;
+  await emit({ type: 'quality', quality: { lossPercent: 0, jitterMs: 5, roundTripMs: 40 } });
+  mockBadge.crashes = false;
+  logging.mockRestore();
+  shows('This screen ran into a problem');
+  await tap('End');
+  expect(phone.engine.calls.size).toBe(0);
+  await happen(() => phone.engine.incoming());
+  expect(button('Answer')).toBeOnTheScreen();
 });
 
 test('a transfer that finds its target busy, then one that is asked for first', async () => {

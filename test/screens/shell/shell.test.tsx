@@ -169,6 +169,25 @@ describe('signed in', () => {
     expect(ports.engine.dialled).toEqual([]);
   });
 
+  it('leaves the call screen for a link or a notice, and keeps the call', async () => {
+    await act(async () => ports.engine.incoming());
+    await press('Answer');
+    await act(async () => ports.device.openLink('tel:201'));
+    expect(screen.getByLabelText('Number')).toHaveDisplayValue('201');
+    expect(screen.getByRole('button', { name: /^Return to call/ })).toBeOnTheScreen();
+  });
+
+  it('does not repeat an old alert when Android opens a new window on the running app', async () => {
+    await act(async () =>
+      ports.device.openLink(writeSetupLink({ v: 1, domain: 'pbx.example.com', ext: '204', token: 'used' })),
+    );
+    expect(screen.getByText(/already set up/)).toBeOnTheScreen();
+    screen.unmount();
+    open(app);
+    await see('Connected');
+    expect(screen.queryByText(/already set up/)).toBeNull();
+  });
+
   it('shows a way back from a crashed screen, and leaves the call up', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => undefined);
     await act(async () => ports.engine.incoming());

@@ -87,6 +87,17 @@ describe('a transfer', () => {
     expect(phone.alert()).toBe(alert);
   });
 
+  test('that fails late does not take the user away from the next caller', () => {
+    phone.engine.agrees = false;
+    phone.dispatch(transferNow(first, '201'));
+    phone.engine.agrees = true;
+    const next = phone.engine.incoming();
+    phone.dispatch(takeCall(next));
+    phone.engine.emit({ type: 'transferFailed', callId: first, reason: 'busy' });
+    expect([current().id, phone.alert()]).toEqual([next, 'transferBusy']);
+    expect(atEngine(first)).toMatchObject({ held: true, muted: true });
+  });
+
   test('whose caller rings back with the old reference gives a second entry', async () => {
     phone.engine.agrees = false;
     phone.dispatch(transferNow(first, '201'));
@@ -108,6 +119,14 @@ describe('a transfer', () => {
 
   test.each([
     ['is taken back', (consult) => (phone.engine.active(consult), phone.dispatch(takeBack(consult)))],
+    [
+      'is refused after asking first',
+      (consult) => {
+        phone.engine.active(consult);
+        phone.engine.emit({ type: 'transferFailed', callId: first, reason: 'forbidden' });
+        phone.engine.end(consult);
+      },
+    ],
     ['finds the colleague busy', (consult) => phone.engine.fail(consult, 'busy')],
   ])('that %s resumes the caller', (_name, happen) => {
     happen(phone.dispatch(askFirst(first, '201')));

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Text, View } from 'react-native';
 
+import { CrashGuard } from '@/components/ui/crash-guard/crash-guard';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { selectAnnouncedCall } from '@/src/domains/calling/calling.selectors';
 import type { Call } from '@/src/domains/calling/calling.types';
@@ -25,7 +26,11 @@ export function CallAnnouncer(): ReactNode {
   const call = useAppSelector(selectAnnouncedCall);
   return (
     <View role="status" style={styles.unseen}>
-      {call && <Announcement call={call} />}
+      {call && (
+        <CrashGuard key={call.id}>
+          <Announcement call={call} />
+        </CrashGuard>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CrashGuard } from '@/components/ui/crash-guard/crash-guard';
 import { DialogHost } from '@/components/ui/dialog/dialog-host';
 import { THEMES } from '@/constants/theme';
 import { useStyles } from '@/hooks/use-styles.hook';
@@ -14,6 +15,7 @@ import {
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
+import { CallCrashedScreen } from '../screens/call-crashed.screen';
 import { CallEndedScreen } from '../screens/call-ended.screen';
 import { InCallScreen } from '../screens/in-call.screen';
 import { IncomingCallScreen } from '../screens/incoming-call.screen';
@@ -43,7 +45,11 @@ function CallScreens(): ReactNode {
   return (
     <View ref={frame} role="dialog" aria-label={words.screen} tabIndex={-1} style={styles.overlay}>
       {/* A call's own questions are dark too, and go when another call takes the screen. */}
-      <DialogHost key={callId}>{choose()}</DialogHost>
+      <DialogHost key={callId}>
+        <CrashGuard fallback={(retry) => <CallCrashedScreen callId={callId} onRetry={retry} />}>
+          {choose()}
+        </CrashGuard>
+      </DialogHost>
     </View>
   );
 }

@@ -36,13 +36,15 @@ export function InCallScreen({ call }: { call: Call }): ReactNode {
 
   const failed = outcome?.state === 'failed' ? outcome : null;
   const isBusy = call.answeredAt === null || others.some(({ transferring }) => transferring);
+  // An End that was meant for the call that has just ended must not cut this one off.
+  const mayEnd = !outcome || !!failed;
   const showsKeys = panel === 'keys';
   const closePanel = (): void => setPanel(null);
   const end = (): void => dispatch(hangUp(call.id));
   const leave = (): void => void dispatch(happened({ type: 'minimised', minimised: true }));
 
   useBackButton(panel ? closePanel : leave);
-  useHardwareKeys((key) => key === 'Escape' && (panel ? closePanel() : end()));
+  useHardwareKeys((key) => key === 'Escape' && (panel ? closePanel() : mayEnd && end()));
 
   if (panel && !showsKeys) return <CallPickerScreen purpose={panel} call={call} onClose={closePanel} />;
 
@@ -59,7 +61,7 @@ export function InCallScreen({ call }: { call: Call }): ReactNode {
       footer={
         <>
           {showsKeys && <View style={styles.emptyPlace} />}
-          <CallControl icon="call" fill="red" label={words.end} onPress={end} />
+          <CallControl icon="call" fill="red" label={words.end} disabled={!mayEnd} onPress={end} />
           {showsKeys && <CallControl icon="keypad" on label={words.hideKeys} onPress={closePanel} />}
         </>
       }
