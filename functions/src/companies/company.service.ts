@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { companySchema, type Company } from '@/contracts/company';
+import type { Company } from '@/contracts/company';
 import { Failure } from '@/contracts/failures';
 import { paths } from '@/contracts/paths';
 
@@ -8,6 +8,7 @@ import type { ServerContext } from '../core/context';
 import { chunksOf, synced } from '../core/documents';
 import { confirmSealingKey } from '../core/sealing-key.store';
 import { listExtensions } from '../extensions/extension.store';
+import { checkedCompany, reservedNumbersOf } from './company.rules';
 import { readPhoneSystem, type PhoneSystemRecord, type Tenant } from './company.store';
 
 export interface PhoneSystemChanges {
@@ -32,14 +33,6 @@ export const COMPANY_DEFAULTS: Omit<Company, 'id' | 'name' | 'region' | 'mainNum
   plan: 'standard',
   features: { dialplan: false, guestDialOut: false, mobileFallback: false },
 };
-
-function checkedCompany(company: Company): Company {
-  const { dialplan, guestDialOut, mobileFallback } = company.features;
-  if (!dialplan && (guestDialOut || mobileFallback)) {
-    throw new Failure('invalid_request', 'Ringing guests or mobiles needs the dialplan feature too.');
-  }
-  return companySchema.parse(company);
-}
 
 async function changedPhoneSystem(
   context: ServerContext,
@@ -81,10 +74,11 @@ export async function addCompany(
   return { company, phoneSystem };
 }
 
-async function refuseRoomsInUse(context: ServerContext, { id, conferenceRooms }: Company): Promise<void> {
-  const holder = (await listExtensions(context, id)).find((one) => conferenceRooms.includes(one.extension));
-  if (holder) {
-    throw new Failure('invalid_request', `${holder.extension} cannot be a room: ${holder.name} holds it.`);
+async function refuseHeldNumbers(context: ServerContext, company: Company): Promise<void> {
+  const reserved = new Map(reservedNumbersOf(company));
+  for (const { extension, name } of await listExtensions(context, company.id)) {
+    const use = reserved.get(extension);
+    if (use) throw new Failure('invalid_request', `${extension} cannot be ${use}: ${name} holds it.`);
   }
 }
 
@@ -107,7 +101,7 @@ export async function changeCompany(
 ): Promise<Tenant> {
   const company = checkedCompany({ ...before.company, ...changes });
   const phoneSystem = await changedPhoneSystem(context, before.phoneSystem, addressChanges);
-  if (changes.conferenceRooms) await refuseRoomsInUse(context, company);
+  if (changes.conferenceRooms || changes.serviceCodes) await refuseHeldNumbers(context, company);
 
   const { db } = context;
   const { hookKeyHash, ...address } = phoneSystem;

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Company } from '@/contracts/company';
 import { LIMITS } from '@/contracts/limits';
 
+import { reservedNumbersOf } from '../companies/company.rules';
 import type { Extension } from './extension.store';
 
 /** One person of a list. What it leaves out or empty stays as it was. */
@@ -12,15 +13,20 @@ export interface ExtensionEntry extends Pick<Extension, 'extension' | 'name'> {
   sipUsername?: string | null;
   role?: Extension['role'] | null;
   password?: string | null;
+  /** Said outright, since a name such as "Front Desk" stays when its holder changes. */
+  isAnotherPerson?: boolean;
 }
 
 /** What a changed name or e-mail means: the same person, or a new one. */
 export type HolderChange = 'rename' | 'reassign';
 
 /** A first e-mail address for a known name is no sign of another person. */
-export function mayBeAnotherPerson(before: Extension, { name, email }: ExtensionEntry): boolean {
+export function mayBeAnotherPerson(
+  before: Extension,
+  { name, email, isAnotherPerson }: ExtensionEntry,
+): boolean {
   const emailChanged = !!email && !!before.email && email.toLowerCase() !== before.email.toLowerCase();
-  return name !== before.name || emailChanged;
+  return isAnotherPerson || name !== before.name || emailChanged;
 }
 
 const personOf = ({ name, email }: ExtensionEntry): string => (email ? `${name} <${email}>` : name);
@@ -29,7 +35,7 @@ const withoutZeros = ({ extension, name }: ExtensionEntry): string => `${Number(
 /** A sentence for each thing that the administrator must settle before these entries are written. */
 export function obstaclesTo(
   entries: ExtensionEntry[],
-  { conferenceRooms }: Company,
+  company: Company,
   holders: Extension[],
   holderChange?: HolderChange,
 ): string[] {
@@ -40,12 +46,13 @@ export function obstaclesTo(
     return [`A company can have at most ${LIMITS.colleagues} extensions.`];
   }
 
+  const reserved = new Map(reservedNumbersOf(company));
   const clashes = added.flatMap((entry) => {
     const { extension, name } = entry;
     const twin = twins.get(withoutZeros(entry));
     if (twin)
       return `${name} has extension ${twin}, not ${extension}. Did a spreadsheet drop a leading zero?`;
-    return conferenceRooms.includes(extension) ? `Extension ${extension} is a conference room.` : [];
+    return reserved.has(extension) ? `Extension ${extension} is ${reserved.get(extension)}.` : [];
   });
   const changes = entries.flatMap((entry) => {
     const before = held.get(entry.extension);

@@ -61,6 +61,7 @@ test.each([
   [['--main-number', '12'], 1, /not a whole phone number/],
   [['--turn', 'turn:relay.example'], 1, /shared secret/],
   [['--features', 'guest-dial-out'], 1, /needs the dialplan/],
+  [['--rooms', '990-999'], 1, /999 cannot be a conference room: it is an emergency number/],
 ])('%j is refused, and no company is made', async (words, code, message) => {
   expect(await admin('company', 'add', domain, ...BASICS, ...words)).toMatchObject({
     code,
@@ -73,9 +74,12 @@ test('a domain is taken once, and several companies need --domain', async () => 
   const [taken] = [await newCompany(), await newCompany()];
   expect((await admin('company', 'add', taken.domain, ...BASICS)).stderr).toMatch(/already has the domain/);
   expect((await admin('extensions', 'list')).stderr).toMatch(/--domain/);
-  expect((await admin('company', 'set', taken.domain, '--rooms', taken.people[0].extension)).stderr).toMatch(
-    /cannot be a room/,
-  );
+  const [{ extension, name }] = taken.people;
+  for (const option of ['--rooms', '--echo-code']) {
+    expect((await admin('company', 'set', taken.domain, option, extension)).stderr).toMatch(
+      `${name} holds it`,
+    );
+  }
 });
 
 test('a new main number reaches those who have no number of their own', async () => {
