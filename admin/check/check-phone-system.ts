@@ -6,6 +6,8 @@ import type { Extension } from '@/functions/src/extensions/extension.store';
 
 import { checkCertificate } from './certificate';
 
+type Login = Pick<Extension, 'extension' | 'sipUsername'> & { password: string | null };
+
 interface Finding {
   step: 'Certificate' | 'WebSocket' | 'Registration';
   ok: boolean;
@@ -28,8 +30,7 @@ function judgeLogin(extension: string, hasPassword: boolean, accepted: boolean):
 export async function checkPhoneSystem(
   context: ServerContext,
   { socketUrl, domain }: PhoneSystemRecord,
-  { extension, sipUsername: username }: Pick<Extension, 'extension' | 'sipUsername'>,
-  password: string | undefined,
+  { extension, sipUsername: username, password }: Login,
 ): Promise<Finding[]> {
   const certificate: Finding = { step: 'Certificate', ...(await checkCertificate(socketUrl, context.now())) };
   if (!certificate.ok) return [certificate];

@@ -1,6 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander';
 import { isSupportedCountry } from 'libphonenumber-js/min';
-import type * as z from 'zod/mini';
+import * as z from 'zod/mini';
 
 import { Failure } from '@/contracts/failures';
 import { extensionField } from '@/contracts/fields';
@@ -17,6 +17,10 @@ export function fitting<Value>(schema: z.ZodMiniType<Value>, advice: string): Pa
     if (!result.success) throw new InvalidArgumentError(advice);
     return result.data;
   };
+}
+
+export function matching(pattern: RegExp, advice: string): Parser<string> {
+  return fitting(z.string().check(z.regex(pattern)), advice);
 }
 
 /** Items with commas between them. Empty text is an empty list, and a repeated option adds to it. */

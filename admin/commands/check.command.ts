@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 
 import { requireTenant } from '@/functions/src/companies/company.store';
 import { listExtensions, requireExtensions } from '@/functions/src/extensions/extension.store';
-import { readSipPasswords } from '@/functions/src/extensions/sip-secret.store';
+import { withSipPasswords } from '@/functions/src/extensions/sip-secret.store';
 
 import { checkPhoneSystem } from '../check/check-phone-system';
 import { table } from '../table';
@@ -10,7 +10,7 @@ import type { Tool } from '../tool';
 import { asDomain, asExtension } from './arguments';
 
 /** Stands in until the company has an extension. */
-const NOBODY = { extension: '000000', sipUsername: '000000' };
+const NOBODY = { extension: '000000', sipUsername: '000000', password: null };
 
 export function registerCheckCommand(program: Command, tool: Tool): void {
   program
@@ -21,13 +21,13 @@ export function registerCheckCommand(program: Command, tool: Tool): void {
     .action(async (domain: string, { extension }: { extension?: string }) => {
       const context = tool.context();
       const { company, phoneSystem } = await requireTenant(context, domain);
-      const [holders, passwords] = await Promise.all([
-        extension ? requireExtensions(context, company.id, [extension]) : listExtensions(context, company.id),
-        readSipPasswords(context, company.id),
-      ]);
-      const holder = holders.find((one) => passwords.has(one.extension)) ?? holders[0] ?? NOBODY;
+      const holders = await (extension
+        ? requireExtensions(context, company.id, [extension])
+        : listExtensions(context, company.id));
+      const logins = await withSipPasswords(context, company.id, holders);
+      const login = logins.find(({ password }) => password) ?? logins[0] ?? NOBODY;
 
-      const findings = await checkPhoneSystem(context, phoneSystem, holder, passwords.get(holder.extension));
+      const findings = await checkPhoneSystem(context, phoneSystem, login);
       tool.report(findings, table(findings.map(({ step, ok, text }) => [ok ? 'OK' : 'FAILED', step, text])));
       if (findings.some(({ ok }) => !ok)) tool.fail();
     });

@@ -10,7 +10,7 @@ import type { CompanyChanges, PhoneSystemChanges } from '@/functions/src/compani
 
 import { tidyText } from '../extension-list/read-entry';
 import type { Tool } from '../tool';
-import { asExtension, asRegion, fitting, listOf } from './arguments';
+import { asExtension, asRegion, fitting, listOf, matching } from './arguments';
 
 export const FEATURE_WORDS: Record<keyof Company['features'], string> = {
   dialplan: 'dialplan',
@@ -43,7 +43,6 @@ export interface CompanyOptions extends Pick<
 const ROOMS_IN_A_RANGE = 200;
 const { shape } = companySchema;
 const featureList = Object.values(FEATURE_WORDS).join(', ');
-const iceUrl = (pattern: RegExp): z.ZodMiniType<string> => z.string().check(z.regex(pattern));
 
 const asName = fitting(
   z.pipe(z.transform(tidyText), nameField),
@@ -53,12 +52,12 @@ const asSocketUrl = fitting(
   z.url({ protocol: /^wss$/, normalize: true }).check(z.regex(/^[^#@]*$/)),
   'Give an address such as wss://pbx.example.com:8089/ws. Only TLS is allowed.',
 );
-const asStun = fitting(
-  iceUrl(/^stuns?:([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?$/),
+const asStun = matching(
+  /^stuns?:([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?$/,
   'Give addresses such as stun:turn.example.com:3478.',
 );
-const asTurn = fitting(
-  iceUrl(/^turns?:([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\?transport=(udp|tcp))?$/),
+const asTurn = matching(
+  /^turns?:([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\?transport=(udp|tcp))?$/,
   'Give addresses such as turns:turn.example.com:443?transport=tcp.',
 );
 const asPrefix = fitting(shape.outsidePrefix, 'Give up to 3 digits.');

@@ -2,7 +2,7 @@ import { SEALING_KEY_NAME } from '@/functions/src/core/sealing';
 
 import { EMULATORS } from './emulator-settings';
 
-const { projectId, host, ports } = EMULATORS;
+const { projectId, host, region, ports } = EMULATORS;
 
 export const DEV_SEALING_KEY = 'this-key-seals-only-emulated-secrets';
 
@@ -13,5 +13,6 @@ export const EMULATOR_ENVIRONMENT = {
   FIREBASE_AUTH_EMULATOR_HOST: `${host}:${ports.auth}`,
   METADATA_SERVER_DETECTION: 'none',
   GCE_METADATA_HOST: `${host}:1`,
+  LONGCORD_FUNCTIONS_REGION: region,
   [SEALING_KEY_NAME]: DEV_SEALING_KEY,
 };

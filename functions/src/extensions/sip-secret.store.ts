@@ -4,7 +4,6 @@ import { paths } from '@/contracts/paths';
 
 import type { ServerContext } from '../core/context';
 import { readDocument, readDocuments } from '../core/documents';
-import { listExtensions } from './extension.store';
 
 /** It outlives the extension, so that removing and adding one does not lift a block. */
 export interface SipSecret {
@@ -66,16 +65,14 @@ export function withBlocked(secret: SipSecret, fingerprints: string[]): SipSecre
   return { ...secret, current, blocked };
 }
 
-/** By extension, for those that have a usable one. */
-export async function readSipPasswords(
+/** Gives each item its extension's password, or null where there is no usable one. */
+export async function withSipPasswords<Item extends { extension: string }>(
   context: ServerContext,
   tenantId: string,
-): Promise<Map<string, string>> {
-  const passwords = new Map<string, string>();
-  const holders = await listExtensions(context, tenantId);
-  for (const [{ extension }, { current }] of await withSipSecrets(context, tenantId, holders)) {
-    const path = sipSecretPath(tenantId, extension);
-    if (current) passwords.set(extension, context.sealer.open(current.sealed, path));
-  }
-  return passwords;
+  items: Item[],
+): Promise<(Item & { password: string | null })[]> {
+  return (await withSipSecrets(context, tenantId, items)).map(([item, { current }]) => ({
+    ...item,
+    password: current && context.sealer.open(current.sealed, sipSecretPath(tenantId, item.extension)),
+  }));
 }

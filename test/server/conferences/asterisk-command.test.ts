@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { answerHook } from '@/functions/src/hook/answer-hook';
 
-import { admin } from '../../support/run-admin';
+import { admin, adminWith } from '../../support/run-admin';
 import { sampleCompany } from '../../support/sample-session';
 import { context, newCompany } from '../support/server';
 
@@ -25,7 +25,7 @@ test('the command fills every file, and replaces a working key only when told to
     (await answerHook(context, `Bearer ${key}`, { domain, call: 'a', event: 'ring', extension: '201' }))
       .status;
 
-  const first = await write(domain, 'first', '--trunk', 'carrier');
+  const first = await write(domain, 'first', '--trunk', 'carrier', '--key-file', '/etc/my;keys/a.pem');
   expect(first.text).toContain('LONGCORD_HOOK_URL=https://us-central1-demo-longcord.cloudfunctions.net/hook');
   expect(first.text).toContain('LONGCORD_TRUNK=carrier');
   expect(first.text).toContain('exten => +12025550102,1,Goto(longcord-ring,202,1)');
@@ -34,7 +34,7 @@ test('the command fills every file, and replaces a working key only when told to
   expect(first.stdout + first.stderr).not.toContain(first.key);
   expect(first.files.filter((file) => statSync(file).mode & 0o077)).toEqual([]);
 
-  expect((await write(domain, 'first')).key).toBe(first.key);
+  expect((await write(domain, 'first')).text).toBe(first.text);
   expect(await write(domain, 'second')).toMatchObject({
     code: 1,
     files: [],
@@ -44,6 +44,22 @@ test('the command fills every file, and replaces a working key only when told to
 
   const renewed = await write(domain, 'second', '--new-key');
   expect([await statusWith(first.key), await statusWith(renewed.key)]).toEqual([401, 200]);
+});
+
+test("the hook's address follows the functions' region, which is never guessed", async () => {
+  const { domain } = await newCompany({ company: { features: sampleCompany.features } });
+  const writeIn = async (region: string) => {
+    const shell = jest.replaceProperty(process, 'env', { ...process.env, LONGCORD_FUNCTIONS_REGION: region });
+    const tool = adminWith({ connect: () => context });
+    const result = await tool('asterisk', domain, '--out', path.join(root, 'regional'), '--json');
+    shell.restore();
+    return result.json();
+  };
+  const hookUrl = 'https://europe-west1-demo-longcord.cloudfunctions.net/hook';
+
+  expect((await writeIn('')).error.message).toMatch(/LONGCORD_FUNCTIONS_REGION/);
+  expect(await writeIn('europe-west1')).toMatchObject({ hookUrl });
+  expect(await writeIn('')).toMatchObject({ hookUrl });
 });
 
 test('with the dialplan feature off, the files ask no hook and the command says so', async () => {
