@@ -43,6 +43,24 @@ test('the dial-in number takes a room and a PIN, which keeps its zeros and is no
   expect(asterisk.log()).not.toContain(pin);
 });
 
+test('a guest who was rung cannot stay on the company’s bill for ever', async ({
+  asterisk,
+  hook,
+  newDeskPhone,
+  newOutsideLine,
+}) => {
+  await asterisk.configure({ dialplan: '[globals]\nLONGCORD_GUEST_SECONDS=2' });
+  const [host, guest] = [await newDeskPhone(asterisk.logins[0]), await newOutsideLine()];
+  hook.answers.room = () => ({ ...ADMIT, guests: guest.number });
+  host.dial('8001');
+  await expect.poll(asterisk.channels).toContainEqual(expect.stringContaining('!Read!'));
+  guest.press('1');
+
+  await guest.reaches('idle');
+  expect(asterisk.log()).toMatch(/ConfBridge\("Local\/.*longcord-abc123/);
+  expect(host.state()).toBe('talking');
+});
+
 test('the trunk reaches no outside line and no mailbox', async ({ newOutsideLine }) => {
   const [caller, other] = [await newOutsideLine(), await newOutsideLine()];
   for (const [index, number] of [other.number, '911', '*97'].entries()) {

@@ -1,5 +1,6 @@
 import { changeCompany } from '@/functions/src/companies/company.service';
 import { WRONG_PINS } from '@/functions/src/hook/room-events';
+import { spendTollCall, TOLL_CALLS_A_DAY } from '@/functions/src/tolls/toll.service';
 
 import { GUEST, invite, newOffice } from './office';
 
@@ -79,4 +80,16 @@ test('guests within the toll limits are rung once, when the host joins, in the c
   await adding('+14155550172');
   await changeCompany(office.context, office, { features: { ...company.features, guestDialOut: false } }, {});
   expect(await rungBy('201', 'fourth')).toBe('');
+});
+
+test('guests are rung only while their country is allowed, and only up to the host’s daily cap', async () => {
+  const office = await newRoom({ allowedCountries: ['GB', 'FR'] });
+  const { context, plan, save, enter, people } = office;
+  const [london, paris] = ['+442079460018', '+33199001234'];
+  const participants = [paris, london, GUEST].map((number) => ({ number }));
+  expect((await save(plan({ participants }))).dialInOnly).toEqual([]);
+
+  await changeCompany(context, office, { allowedCountries: ['GB'] });
+  for (let spent = 1; spent < TOLL_CALLS_A_DAY; spent++) await spendTollCall(context, people[0].uid);
+  expect(await enter({ extension: '201' })).toMatchObject({ verdict: 'admit', guests: london });
 });
