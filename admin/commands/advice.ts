@@ -4,3 +4,7 @@ export function newPasswordAdvice(extension: string): string {
     'knows it, and can still call with it. Setup refuses that password. Import the new one afterwards.'
   );
 }
+
+export function voicemailAdvice(extensions: string[]): string {
+  return `Empty these voicemail boxes on the phone system, or their next holders can hear them: ${extensions.join(', ')}.`;
+}

@@ -5,7 +5,7 @@ import { emergencyNumbersOf, type DialRules } from '@/contracts/dialling';
 import { Failure } from '@/contracts/failures';
 import { COMPANY_DEFAULTS } from '@/functions/src/companies/company.service';
 import type { Tenant } from '@/functions/src/companies/company.store';
-import { listExtensions, readExtension, requireExtensions } from '@/functions/src/extensions/extension.store';
+import { listExtensions, requireExtensions } from '@/functions/src/extensions/extension.store';
 import { removeExtension } from '@/functions/src/extensions/holder.service';
 import type { ExtensionEntry } from '@/functions/src/extensions/import.rules';
 import { importExtensions } from '@/functions/src/extensions/import.service';
@@ -16,7 +16,7 @@ import { readEntry } from '../extension-list/read-entry';
 import { readExtensionList } from '../extension-list/read-list';
 import { table } from '../table';
 import type { Tool } from '../tool';
-import { newPasswordAdvice } from './advice';
+import { newPasswordAdvice, voicemailAdvice } from './advice';
 import { asExtension, asRegion, chosenTenant, domainOption, listOf, type CompanyChoice } from './arguments';
 
 interface SaveOptions extends CompanyChoice {
@@ -54,6 +54,8 @@ async function save(
     counts[outcome] += 1;
     if (needsNewPassword) tool.warn(newPasswordAdvice(extension));
   }
+  const handedOn = results.flatMap(({ extension, outcome }) => (outcome === 'reassigned' ? extension : []));
+  if (handedOn.length > 0) tool.warn(voicemailAdvice(handedOn));
   const summary = Object.entries(counts).map(([outcome, count]) => `${count} ${outcome}`);
   tool.report(results, `Extensions: ${summary.join(', ')}.`);
 }
@@ -81,14 +83,25 @@ async function previewList(tool: Tool, file: string, { region, domain }: ImportO
   tool.report(people, `${table([HEADINGS, ...rows])}\nA dry run: nothing was written.`);
 }
 
-async function addOne(tool: Tool, extension: string, options: AddOptions): Promise<void> {
+async function saveOne(
+  tool: Tool,
+  extension: string,
+  options: AddOptions,
+  mustExist: boolean,
+): Promise<void> {
   const tenant = await chosenTenant(tool, options);
-  const name = options.name ?? (await readExtension(tool.context(), tenant.company.id, extension))?.name;
+  const [holder] = mustExist ? await requireExtensions(tool.context(), tenant.company.id, [extension]) : [];
+  const name = options.name ?? holder?.name;
   const password = options.passwordStdin ? await tool.readSecret() : undefined;
   const result = readEntry({ ...options, extension, name, password }, tenant.company.region);
   if ('causes' in result)
     throw new Failure('invalid_request', `Nothing was written: ${result.causes.join('; ')}.`);
-  await save(tool, tenant, [{ ...result.entry, role: options.role }], options);
+  await save(
+    tool,
+    tenant,
+    [{ ...result.entry, role: options.role, isAnotherPerson: options.reassign }],
+    options,
+  );
 }
 
 async function list(tool: Tool, options: CompanyChoice): Promise<void> {
@@ -114,6 +127,7 @@ async function remove(tool: Tool, extensions: string[], options: CompanyChoice):
     if (needsNewPassword) tool.warn(newPasswordAdvice(extension));
     removed.push({ extension, name, needsNewPassword });
   }
+  tool.warn(voicemailAdvice(extensions));
   tool.report(removed, removed.map(({ extension, name }) => `Removed ${extension} (${name}).`).join('\n'));
 }
 
@@ -134,16 +148,18 @@ export function registerExtensionsCommand(program: Command, tool: Tool): void {
       (options.dryRun ? previewList : importList)(tool, file, options),
     );
 
-  saving('add', 'add one extension, or change what is named of it')
-    .alias('set')
-    .argument('<extension>', '2 to 6 digits', asExtension)
-    .option('--name <name>', 'who holds it')
-    .option('--email <address>', 'where the welcome message goes')
-    .option('--caller-id <number>', 'its business number (at first the main number)')
-    .option('--sip-username <name>', 'its SIP login name (at first the extension)')
-    .option('--password-stdin', 'read its SIP password from standard input')
-    .addOption(new Option('--role <role>', 'at first employee').choices(accountSchema.shape.role.options))
-    .action((extension: string, options: AddOptions) => addOne(tool, extension, options));
+  const single = { add: 'add one extension', set: 'change what is named of one extension' };
+  for (const [name, description] of Object.entries(single)) {
+    saving(name, description)
+      .argument('<extension>', '2 to 6 digits', asExtension)
+      .option('--name <name>', 'who holds it')
+      .option('--email <address>', 'where the welcome message goes')
+      .option('--caller-id <number>', 'its business number (at first the main number)')
+      .option('--sip-username <name>', 'its SIP login name (at first the extension)')
+      .option('--password-stdin', 'read its SIP password from standard input')
+      .addOption(new Option('--role <role>', 'at first employee').choices(accountSchema.shape.role.options))
+      .action((extension: string, options: AddOptions) => saveOne(tool, extension, options, name === 'set'));
+  }
 
   subcommand('list', 'list the extensions').action((options: CompanyChoice) => list(tool, options));
 

@@ -96,7 +96,7 @@ test("a reassigned extension's new holder sees nothing of the last one's, even o
   const [phone, bruno] = await Promise.all([signedIn(0), signedIn(1)]);
   await settleIn(phone, bruno);
 
-  await administrator.run(['extensions', 'add', phone.extension, '--name', 'Nora Newcomer', '--reassign']);
+  await administrator.run(['extensions', 'set', phone.extension, '--name', 'Nora Newcomer', '--reassign']);
   await expectWiped(phone, asterisk);
 
   await phone.submitSetup(await administrator.renewPassword(phone.extension));

@@ -143,6 +143,19 @@ test('a reassignment locks the last holder out, and hands nothing of theirs on',
   expect((await listed())[0].email).toBeNull();
 });
 
+test('set changes only an extension that exists, and reassigns it even under the same name', async () => {
+  await setUp(ada.extension, { password: ada.password });
+  expect(await tool(['extensions', 'set', '2010', '--name', 'Nora New', '--reassign'])).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/no extension 2010/),
+  });
+
+  const result = await tool(['extensions', 'set', ada.extension, '--reassign']);
+  expect(outcomes(result)).toEqual(['reassigned']);
+  expect(result.stderr).toMatch(new RegExp(`Empty .*voicemail.*: ${ada.extension}`));
+  expect((await tool(['devices', 'list'])).json()).toEqual([]);
+});
+
 test('revoking one phone refuses its password until a different one is imported', async () => {
   const lost = await setUp(ada.extension, { password: ada.password });
   const kept = await setUp(ada.extension, { password: ada.password });
@@ -172,7 +185,9 @@ test('removing an extension ends its phones and its code, also if it is added ag
   expect((await tool(['extensions', 'remove', ada.extension, '999'])).stderr).toMatch(/no extension 999/);
   expect(await listed()).toHaveLength(2);
 
-  expect((await tool(['extensions', 'remove', ada.extension])).stderr).toMatch(/Change the SIP password/);
+  expect((await tool(['extensions', 'remove', ada.extension])).stderr).toMatch(
+    /Change the SIP password.*\n.*voicemail/,
+  );
   expect((await tool(['devices', 'list'])).json()).toEqual([]);
   expect(await refusalOf(ada.extension, { token })).toBe('wrong_credentials');
 
