@@ -10,7 +10,15 @@ import { WELCOME_WORDS } from '../welcome/welcome-words';
 import type { WelcomeStyle } from '../welcome/welcome.types';
 import { writeWelcomes, type WrittenWelcome } from '../welcome/write-welcomes';
 import { newPasswordAdvice } from './advice';
-import { asExtension, chosenTenant, domainOption, fitting, listOf, type CompanyChoice } from './arguments';
+import {
+  asExtension,
+  chosenTenant,
+  domainOption,
+  fitting,
+  listOf,
+  matching,
+  type CompanyChoice,
+} from './arguments';
 
 type WelcomeOptions = CompanyChoice & WelcomeStyle & { all?: boolean; out?: string };
 
@@ -18,6 +26,8 @@ const asWebAddress = fitting(
   z.url({ protocol: /^https$/, normalize: true }).check(z.regex(/^[^#]*$/)),
   'Give an https:// address with no # in it.',
 );
+
+const asSender = matching(/^[^@]+@[^@]+$/, 'Give one e-mail address, such as "IT <it@example.com>".');
 
 function warnOfGaps(tool: Tool, written: WrittenWelcome[]): void {
   const warnOf = (lacks: (one: WrittenWelcome) => boolean, text: string): void => {
@@ -35,7 +45,7 @@ export function registerWelcomeCommand(program: Command, tool: Tool): void {
     .argument('[extension...]', 'whose messages to write', listOf(asExtension))
     .option('--all', "write everyone's")
     .option('--out <folder>', 'where to write them (default: welcome/DOMAIN)')
-    .option('--from <address>', 'the sender; without it your mail program fills one in')
+    .option('--from <address>', 'the sender; without it your mail program fills one in', asSender)
     .option('--web-app <address>', 'where the web app is hosted, for a link that opens it', asWebAddress)
     .addOption(
       new Option('--language <code>', 'of the messages').choices(Object.keys(WELCOME_WORDS)).default('en'),

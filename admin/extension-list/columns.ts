@@ -44,7 +44,7 @@ export function readHeader(row: string[]): Header | null {
   const width = row.findLastIndex((heading) => heading.trim() !== '') + 1;
   const twice = columns.find(({ key, index }) => keys.lastIndexOf(key) !== index);
   return {
-    repeated: twice ? (row[twice.index]?.trim() ?? null) : null,
+    repeated: twice?.key ?? null,
     cellsOf: (cells) => Object.fromEntries(columns.map(({ field, index }) => [field, cells[index]])),
     isOverrunBy: (cells) => cells.slice(width).some((cell) => cell.trim() !== ''),
   };

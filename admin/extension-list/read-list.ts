@@ -13,6 +13,8 @@ import { readEntry } from './read-entry';
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Titles and notes may stand above the header, but only so far down. */
 const HEADER_WITHIN = { rows: 50, characters: 64 * 1024 };
+/** Far more than any export's row. Tidying a cell takes many times its size in memory. */
+const LONGEST_ROW_KB = 256;
 const COMMENT = /^#(?!\d)/;
 
 const refusal = (message: string): Failure => new Failure('invalid_request', message);
@@ -26,8 +28,13 @@ function findDelimiter(text: string): string {
   throw refusal('The list needs a header row with "extension" and "name" (or 3CX\'s Number and FirstName).');
 }
 
+function damageOf(badQuotes: boolean, length: number): string | null {
+  if (badQuotes) return 'a quotation mark is not closed, or not doubled inside its cell';
+  return length > LONGEST_ROW_KB * 1024 ? `it is longer than ${LONGEST_ROW_KB} KB` : null;
+}
+
 /** Visits each row that holds something, with the line that it begins on. */
-function eachRow(text: string, visit: (cells: string[], line: number, badQuotes: boolean) => void): void {
+function eachRow(text: string, visit: (cells: string[], line: number, damage: string | null) => void): void {
   let line = 1;
   let offset = 0;
   Papa.parse<string[]>(text, {
@@ -38,7 +45,8 @@ function eachRow(text: string, visit: (cells: string[], line: number, badQuotes:
     step({ data: cells, errors, meta }) {
       const filled = cells.filter((cell) => cell.trim() !== '');
       const isComment = filled.length === 1 && COMMENT.test(cells[0] ?? '');
-      if (filled.length > 0 && !isComment) visit(cells, line, errors.length > 0);
+      if (filled.length > 0 && !isComment)
+        visit(cells, line, damageOf(errors.length > 0, meta.cursor - offset));
       for (; offset < meta.cursor; offset += 1) if (text[offset] === '\n') line += 1;
     },
   });
@@ -51,8 +59,16 @@ export function parseExtensionList(text: string, region: string): ExtensionEntry
   const firstLines = new Map<string, number>();
   let header: Header | null = null;
 
-  eachRow(text.replace(/^\ufeff+/, '').replace(/\r+\n?/g, '\n'), (cells, line, badQuotes) => {
-    const fault = (cause: string): void => void faults.push(`Line ${line}: ${cause}.`);
+  function keep<Row>(rows: Row[], row: Row): void {
+    if (entries.length + faults.length >= LIMITS.extensionListRows) {
+      throw new Failure('limit_reached', `A list can have at most ${LIMITS.extensionListRows} rows.`);
+    }
+    rows.push(row);
+  }
+
+  eachRow(text.replace(/^\ufeff+/, '').replace(/\r+\n?/g, '\n'), (cells, line, damage) => {
+    const fault = (cause: string): void => keep(faults, `Line ${line}: ${cause}.`);
+    if (damage && header) return fault(damage);
     const ours = header?.cellsOf(cells);
     const result = ours && readEntry(ours, region);
     // Lists that were pasted together bring their header again.
@@ -61,10 +77,6 @@ export function parseExtensionList(text: string, region: string): ExtensionEntry
     header = nextHeader ?? header;
     if (nextHeader || !result) return;
 
-    if (entries.length + faults.length >= LIMITS.extensionListRows) {
-      throw new Failure('limit_reached', `A list can have at most ${LIMITS.extensionListRows} rows.`);
-    }
-    if (badQuotes) return fault('a quotation mark is not closed, or not doubled inside its cell');
     if (header?.isOverrunBy(cells)) return fault('it has more cells than the header (is a quote missing?)');
     // A remark in a column of the company's own is no person.
     if (!Object.values(ours).some((cell) => cell?.trim())) return;
@@ -74,7 +86,7 @@ export function parseExtensionList(text: string, region: string): ExtensionEntry
     if (firstLines.has(extension))
       return fault(`extension ${extension} is on line ${firstLines.get(extension)} too`);
     firstLines.set(extension, line);
-    entries.push(result.entry);
+    keep(entries, result.entry);
   });
 
   if (faults.length > 0) throw refusal([...faults, 'Nothing was written.'].join('\n'));
@@ -91,7 +103,11 @@ function decode(bytes: Buffer): string {
 }
 
 export async function readExtensionList(file: string, region: string): Promise<ExtensionEntry[]> {
-  const bytes = await buffer(createReadStream(file, { end: LIMITS.extensionListBytes }));
+  const bytes = await buffer(createReadStream(file, { end: LIMITS.extensionListBytes })).catch(
+    (error: Error) => {
+      throw new Failure('not_found', `${file} cannot be read (${error.message}).`);
+    },
+  );
   if (bytes.length > LIMITS.extensionListBytes) {
     throw new Failure('limit_reached', `A list can be at most ${LIMITS.extensionListBytes / 2 ** 20} MB.`);
   }

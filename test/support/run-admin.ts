@@ -19,3 +19,9 @@ export function adminWith({ input = '', connect = devContext }) {
 
 /** Runs one command on the emulators. */
 export const admin = adminWith({});
+
+export const adminWithoutProject = adminWith({
+  connect() {
+    throw new Error('This command asked for a project.');
+  },
+});
