@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import { createServer } from 'node:net';
@@ -9,9 +9,8 @@ import { domain, logins } from '@/dev/logins.json';
 
 // It stands among the release tests because only they leave the emulators' ports free.
 
-/** In a process group of its own, as a terminal runs it. */
 function launch(command, args, env = process.env) {
-  const child = spawn(command, args, { detached: true, env });
+  const child = spawn(command, args, { env });
   const run = { pid: child.pid, output: '', closed: once(child, 'close') };
   run.greeted = new Promise((resolve) => {
     for (const stream of [child.stdout, child.stderr]) {
@@ -22,17 +21,24 @@ function launch(command, args, env = process.env) {
 }
 
 function livingProcesses() {
-  const rows = execFileSync('ps', ['-A', '-o', 'pid=,ppid=,stat=,comm='], { encoding: 'utf8' })
+  const rows = execFileSync('ps', ['-A', '-o', 'pid=,ppid=,stat=,pgid=,comm='], { encoding: 'utf8' })
     .trim()
     .split('\n');
   return rows
     .map((row) => row.trim().split(/\s+/))
     .filter(([, , state]) => !state.startsWith('Z'))
-    .map(([pid, parent, , name]) => ({ pid: Number(pid), parent: Number(parent), name }));
+    .map(([pid, parent, , group, name]) => ({ pid: Number(pid), parent: Number(parent), group, name }));
 }
 
 const descendantsOf = (pid, all = livingProcesses()) =>
   all.filter(({ parent }) => parent === pid).flatMap((child) => [child, ...descendantsOf(child.pid, all)]);
+
+/** A terminal signals the whole process group. This spares Jest, which shares it so that a real Ctrl-C ends both. */
+function pressCtrlC(pid) {
+  const command = livingProcesses().find((each) => each.pid === pid);
+  const job = [command, ...descendantsOf(pid)].filter(({ group }) => group === command.group);
+  spawnSync('kill', ['-INT', ...job.map((each) => each.pid)]);
+}
 
 test('npm run dev serves the app and prints the logins, and Ctrl-C leaves nothing running', async () => {
   const run = launch('npm', ['run', 'dev']);
@@ -43,7 +49,7 @@ test('npm run dev serves the app and prints the logins, and Ctrl-C leaves nothin
     ['localhost', '127.0.0.1'].map(async (host) => (await fetch(`http://${host}:8081`)).text()),
   );
 
-  process.kill(-run.pid, 'SIGINT');
+  pressCtrlC(run.pid);
   await run.closed;
   const left = () => livingProcesses().filter(({ pid }) => started.some((ours) => ours.pid === pid));
   for (let tries = 0; tries < 100 && left().length > 0; tries++) await sleep(100);
