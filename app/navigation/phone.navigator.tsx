@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useWidth } from '@/hooks/use-width.hook';
 import { CallDetailScreen } from '@/src/features/calls';
@@ -19,7 +20,8 @@ const SIDE_PANEL: NativeStackNavigationOptions = {
 };
 
 export function PhoneNavigator(): ReactNode {
-  const wide = useWidth() !== 'phone';
+  // Decided once, since an open screen cannot change how it is presented. The panel itself follows the width.
+  const [wide] = useState(useWidth() !== 'phone' || Platform.OS === 'web');
   return (
     <Stack.Navigator {...navigatorDefaults}>
       <Stack.Screen name="Tabs" component={TabsNavigator} />

@@ -32,6 +32,8 @@ function runWithEmulators(command: string, { trustedCertificate }: EmulatorOptio
       cwd: PROJECT_FOLDER,
       env: { ...cliEnvironment(), ...(trustedCertificate && { NODE_EXTRA_CA_CERTS: trustedCertificate }) },
       stdio: ['ignore', log, log],
+      // Ctrl-C would kill the functions in mid-call, and the CLI would then wait a minute for them.
+      detached: true,
     },
   );
   closeSync(log);

@@ -26,11 +26,19 @@ export async function listen(server): Promise<number> {
   return server.address().port;
 }
 
+// Each worker has a block of its own, above Asterisk's media ports and below those that the system hands out.
+let lastPort = 21_000 + 1000 * Number(process.env.TEST_PARALLEL_INDEX ?? 0);
+
+/** For a program that cannot pick its own. The next port up is left free too, since baresip takes both. */
 export async function freePort() {
-  const server = createServer();
-  const port = await listen(server);
+  const port = (lastPort += 2);
+  const server = createServer().listen(port);
+  const taken = await once(server, 'listening').then(
+    () => false,
+    () => true,
+  );
   await once(server.close(), 'close');
-  return port;
+  return taken ? freePort() : port;
 }
 
 /** Runs a program until its output matches `ready`. One that ends sooner fails with that output. */

@@ -14,6 +14,7 @@ const LONGEST_CALL_SECONDS = 300;
 
 const baresipConfig = ({ folder, sipPort, controlPort }) => `sip_listen 127.0.0.1:${sipPort}
 net_interface 127.0.0.1
+rtp_ports 30000-32000
 ctrl_tcp_listen 127.0.0.1:${controlPort}
 audio_source aufile,${folder}/tone.wav
 audio_player aubridge,nowhere
