@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useDialogs } from '@/components/ui/dialog/dialog-host';
 import type { Question } from '@/components/ui/dialog/dialog.types';
 
@@ -10,11 +12,14 @@ type ShowMenu = (
 /** Offers the actions that apply, and runs the one chosen. */
 export function useMenu(): ShowMenu {
   const dialogs = useDialogs();
-  return async (heading, entries) => {
-    const choices = entries
-      .filter((entry) => entry !== false)
-      .map(({ run, ...look }) => ({ ...look, value: run }));
-    const chosen = await dialogs.choose({ ...heading, choices });
-    await chosen?.();
-  };
+  return useCallback<ShowMenu>(
+    async (heading, entries) => {
+      const choices = entries
+        .filter((entry) => entry !== false)
+        .map(({ run, ...look }) => ({ ...look, value: run }));
+      const chosen = await dialogs.choose({ ...heading, choices });
+      await chosen?.();
+    },
+    [dialogs],
+  );
 }

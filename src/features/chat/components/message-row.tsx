@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text/app-text';
@@ -26,7 +26,13 @@ interface MessageRowProps {
   actions: MessageActions;
 }
 
-export function MessageRow({ message, before, firstUnread, peerName, actions }: MessageRowProps): ReactNode {
+export const MessageRow = memo(function MessageRow({
+  message,
+  before,
+  firstUnread,
+  peerName,
+  actions,
+}: MessageRowProps): ReactNode {
   const styles = useStyles(messageStyles);
   const { colors } = useTheme();
   const words = useText().chat;
@@ -90,4 +96,4 @@ export function MessageRow({ message, before, firstUnread, peerName, actions }: 
       </View>
     </>
   );
-}
+});

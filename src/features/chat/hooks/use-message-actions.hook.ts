@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
+import { useMemo } from 'react';
 import { Linking } from 'react-native';
 import { useStore } from 'react-redux';
 
@@ -32,48 +33,51 @@ export function useMessageActions(): MessageActions {
   const toast = useToast();
   const { call, canCall } = usePlaceCall();
 
-  const copy = async (text: string): Promise<void> => {
-    const copied = await setStringAsync(text);
-    toast(copied ? { fill: 'green', message: words.copied } : { fill: 'red', message: words.notCopied });
-  };
-  const copying = { label: words.copy, icon: 'copy-outline' } as const;
+  // The same actions each time, so that a new message draws only its own row.
+  return useMemo(() => {
+    const copy = async (text: string): Promise<void> => {
+      const copied = await setStringAsync(text);
+      toast(copied ? { fill: 'green', message: words.copied } : { fill: 'red', message: words.notCopied });
+    };
+    const copying = { label: words.copy, icon: 'copy-outline' } as const;
 
-  const offerNumber = (number: string): Promise<void> => {
-    const person = selectPersonByNumber(store.getState(), number);
-    const title = formatNumber(number, selectRegion(store.getState()));
-    return offer({ title, body: person?.name }, [
-      canCall && { label: common.call, icon: 'call', accent: 'green', run: () => call(number) },
-      !person && {
-        label: words.saveAsClient,
-        icon: 'person-add-outline',
-        run: () => navigation.navigate('Client', { number }),
-      },
-      { ...copying, run: () => copy(title) },
-    ]);
-  };
-
-  const retry: MessageActions['retry'] = ({ itemId }) => void (itemId && dispatch(retryWrite(itemId)));
-
-  return {
-    retry,
-    showMenu(message) {
-      const { body, mark, itemId } = message;
-      const failed = mark === 'failed' && !!itemId;
-      return offer({ title: words.message }, [
-        failed && { label: common.retry, icon: 'refresh', run: () => retry(message) },
-        { ...copying, run: () => copy(body) },
-        failed && {
-          label: common.discard,
-          icon: 'trash-outline',
-          look: 'outline',
-          accent: 'red',
-          run: () => dispatch(discardWrite(itemId)),
+    const offerNumber = (number: string): Promise<void> => {
+      const person = selectPersonByNumber(store.getState(), number);
+      const title = formatNumber(number, selectRegion(store.getState()));
+      return offer({ title, body: person?.name }, [
+        canCall && { label: common.call, icon: 'call', accent: 'green', run: () => call(number) },
+        !person && {
+          label: words.saveAsClient,
+          icon: 'person-add-outline',
+          run: () => navigation.navigate('Client', { number }),
         },
+        { ...copying, run: () => copy(title) },
       ]);
-    },
-    async follow({ url, number }) {
-      if (number) await offerNumber(number);
-      if (url) await Linking.openURL(url).catch(() => toast({ fill: 'red', message: words.notOpened }));
-    },
-  };
+    };
+
+    const retry: MessageActions['retry'] = ({ itemId }) => void (itemId && dispatch(retryWrite(itemId)));
+
+    return {
+      retry,
+      showMenu(message) {
+        const { body, mark, itemId } = message;
+        const failed = mark === 'failed' && !!itemId;
+        return offer({ title: words.message }, [
+          failed && { label: common.retry, icon: 'refresh', run: () => retry(message) },
+          { ...copying, run: () => copy(body) },
+          failed && {
+            label: common.discard,
+            icon: 'trash-outline',
+            look: 'outline',
+            accent: 'red',
+            run: () => dispatch(discardWrite(itemId)),
+          },
+        ]);
+      },
+      async follow({ url, number }) {
+        if (number) await offerNumber(number);
+        if (url) await Linking.openURL(url).catch(() => toast({ fill: 'red', message: words.notOpened }));
+      },
+    };
+  }, [call, canCall, common, dispatch, navigation, offer, store, toast, words]);
 }
