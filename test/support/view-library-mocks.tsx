@@ -8,10 +8,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
-// Metro takes this source too: the worklet plugin cannot read the compiled copy.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 
 // FlashList's own Jest setup names a module that it no longer exports.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -1,6 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useStyles } from '@/hooks/use-styles.hook';
 import { useTheme } from '@/hooks/use-theme.hook';
@@ -9,29 +10,22 @@ import { AppText } from '../app-text/app-text';
 import { Icon } from '../icon/icon';
 import { swipeRowStyles } from './swipe-row.styles';
 import type { SwipeRowProps } from './swipe-row.types';
+import { createSwipe } from './swipe.gesture';
 import { SwipingContext } from './swiping.context';
 
+/** The library's Swipeable has two gestures and six animated views, too many to redraw on each key of a search. */
 export function SwipeRow({ action, children }: SwipeRowProps): ReactNode {
   const styles = useStyles(swipeRowStyles);
   const backgroundColor = useTheme().colors.fill[action.fill];
-  const row = useRef<SwipeableMethods>(null);
-  const swiping = useRef(false);
-  // A row that was dragged all the way opens on release, just before the browser's click.
-  const endSwipe = (): void => void setTimeout(() => (swiping.current = false));
+  const [wasPulled, setWasPulled] = useState(false);
+  const offset = useSharedValue(0);
+  const pulled = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const [swipe] = useState(() => createSwipe(offset, () => setWasPulled(true)));
+  useLayoutEffect(() => swipe.setAction(action.run));
 
   return (
-    <Swipeable
-      ref={row}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => (swiping.current = true)}
-      onSwipeableClose={endSwipe}
-      onSwipeableOpen={() => {
-        // Lists reuse their rows, so none may stay open.
-        row.current?.reset();
-        endSwipe();
-        action.run();
-      }}
-      renderRightActions={() => (
+    <View style={styles.row}>
+      {wasPulled && (
         <View aria-hidden style={[styles.action, { backgroundColor }]}>
           <Icon name={action.icon} tone="onFill" />
           <AppText variant="tag" tone="onFill">
@@ -39,8 +33,11 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactNode {
           </AppText>
         </View>
       )}
-    >
-      <SwipingContext value={swiping}>{children}</SwipingContext>
-    </Swipeable>
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <Animated.View style={pulled}>
+          <SwipingContext value={swipe.swiping}>{children}</SwipingContext>
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
