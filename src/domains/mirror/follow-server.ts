@@ -13,7 +13,7 @@ import { selectNotices } from './mirror.selectors';
 import { copyReplaced, cursorsMoved, linkChanged, type MirroredCollection } from './mirror.slice';
 
 /** How many calls, and how many messages, a new phone starts with. */
-const FIRST_HISTORY = 1000;
+export const FIRST_HISTORY = 1000;
 /** A tombstone's end is set by the clock of the phone that deleted, so some days of it are not counted on. */
 const LONGEST_ABSENCE_MS = TIMING.tombstoneMs - 10 * DAY_MS;
 
