@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@/contracts/limits';
 import { readSetupLink } from '@/contracts/setup-code';
 
 import { alertRaised } from '../shared/alerts.slice';
+import { awaitBackend } from '../shared/await-backend';
 import { selectForeground, selectOnline } from '../shared/surroundings.slice';
 import type { AccountWatcher, Watcher } from '../shared/watcher.types';
 import { codeOffered, signInLost } from './account.slice';
@@ -29,8 +30,9 @@ export const watchDevice: Watcher = async ({ ports, dispatch, getState, keep, on
   );
 };
 
-export const watchSession: AccountWatcher = async ({ ports, identity, dispatch, keep, signal }) => {
-  const [backend] = await Promise.all([ports.backend(), ports.push.registerToken(identity.deviceId)]);
+export const watchSession: AccountWatcher = async (scope) => {
+  const { ports, identity, dispatch, keep, signal } = scope;
+  const [backend] = await Promise.all([awaitBackend(scope), ports.push.registerToken(identity.deviceId)]);
   if (signal.aborted) return;
   keep(
     backend.session.watch(identity, (event) => {

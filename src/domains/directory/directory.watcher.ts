@@ -4,6 +4,7 @@ import type { Colleague } from '@/contracts/directory';
 import type { Unsubscribe } from '@/src/ports/subscription';
 
 import { selectColleagues } from '../mirror/mirror.selectors';
+import { awaitBackend } from '../shared/await-backend';
 import type { RootState } from '../shared/store.types';
 import { selectForeground, selectOnline } from '../shared/surroundings.slice';
 import type { AccountWatcher, Scope } from '../shared/watcher.types';
@@ -40,8 +41,8 @@ function onScreenSettled({ onChange, keep }: Scope, listener: (colleagues: Colle
 
 /** Hears a small company whole, and of a large one only those on screen, so the cost does not grow with it. */
 export const watchPresence: AccountWatcher = async (scope) => {
-  const { ports, identity, dispatch, getState, keep, onChange } = scope;
-  const { presence } = await ports.backend();
+  const { identity, dispatch, getState, keep, onChange } = scope;
+  const { presence } = await awaitBackend(scope);
   const listening = new Map<Page, Unsubscribe>();
 
   const neededPages = (state: RootState): Page[] => {

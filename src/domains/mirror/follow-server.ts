@@ -4,7 +4,7 @@ import type { SyncBackend, SyncEvent } from '@/src/ports/sync.port';
 
 import { selectAccount } from '../account/account.selectors';
 import { pauseAfter } from '../outbox/outbox.rules';
-import { pause } from '../outbox/pause';
+import { pause } from '../shared/pause';
 import { selectOnline } from '../shared/surroundings.slice';
 import type { AccountScope } from '../shared/watcher.types';
 import { openMirrorIntake } from './mirror-intake';

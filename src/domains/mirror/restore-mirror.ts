@@ -2,7 +2,7 @@ import { COLLECTIONS, MIRRORED_SCHEMAS, type Collection } from '@/contracts/mirr
 import { cursorSchema } from '@/contracts/stored-sync';
 
 import { CACHE, openAccountStore } from '../outbox/account-store';
-import { pause } from '../outbox/pause';
+import { pause } from '../shared/pause';
 import type { AccountScope } from '../shared/watcher.types';
 import { CURSORS_NAME, storedNameOf, type Inventory } from './mirror-inventory';
 import { emptyPart, fixedPartsOf, listenSince, withRecords, type AnyRecord, type Part } from './mirror.rules';

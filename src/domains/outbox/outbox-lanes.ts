@@ -9,7 +9,7 @@ import type { OutboxQueue } from './outbox-queue';
 import { inOrder, isRefusal, laneOf, pauseAfter } from './outbox.rules';
 import { selectUnsentIn } from './outbox.selectors';
 import { sendingBegan, sendingEnded, type ItemChanges } from './outbox.slice';
-import { pause } from './pause';
+import { pause } from '../shared/pause';
 import { sendRound, type RoundResult, type Tries } from './send-round';
 
 const SMALLEST_ROUND = 20;

@@ -1,19 +1,14 @@
 import { TIMING } from '@/contracts/limits';
 
 import { selectOnCall } from '../calling/calling.selectors';
+import { awaitBackend } from '../shared/await-backend';
 import { selectForeground, selectOnline } from '../shared/surroundings.slice';
 import type { AccountWatcher } from '../shared/watcher.types';
 
 /** Tells the server that this phone is in use, and whether it is in a call. The chosen state goes by the outbox. */
-export const watchHeartbeat: AccountWatcher = async ({
-  ports,
-  identity,
-  getState,
-  keep,
-  onChange,
-  signal,
-}) => {
-  const { presence } = await ports.backend();
+export const watchHeartbeat: AccountWatcher = async (scope) => {
+  const { identity, getState, keep, onChange, signal } = scope;
+  const { presence } = await awaitBackend(scope);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let inFlight = false;
   let waiting = false;

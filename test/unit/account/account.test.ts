@@ -8,6 +8,7 @@ import { signOut } from '@/src/domains/account/sign-out.service';
 import { sendMessage } from '@/src/domains/messaging/messaging.service';
 import { selectUnsentCount } from '@/src/domains/outbox/outbox.selectors';
 import { createFakePorts } from '@/test/fakes/fake-ports';
+import { aColleague } from '@/test/support/sample-people';
 import { provisionReply } from '@/test/support/sample-provisioning';
 import { startSignedIn, until } from '@/test/support/start-signed-in';
 
@@ -143,4 +144,19 @@ it('opens what format version 1 stored, whole', async () => {
   await start(ports);
   const { account, preferences } = app.store.getState();
   expect([preferences, account.session]).toEqual(Object.values(versionOne));
+});
+
+it('is present, sees others and can be revoked, though the backend’s code did not load at first', async () => {
+  const ports = createFakePorts();
+  const { backend } = ports;
+  ports.server.put('directory', aColleague('Ada Whitlock', '201'));
+  ports.backend = () => Promise.reject(new Failure('unreachable'));
+  app = await startSignedIn(ports);
+  await settle();
+  ports.backend = backend;
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect([ports.server.beats.length, ports.server.presenceWatches.length]).toEqual([1, 1]);
+  ports.server.emitSession({ type: 'revoked' });
+  await settle();
+  expect(stage()).toBe('setup');
 });
