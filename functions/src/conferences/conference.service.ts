@@ -23,6 +23,7 @@ import { paths } from '@/contracts/paths';
 import { readCompany } from '../companies/company.store';
 import type { ServerContext } from '../core/context';
 import { expiring, readDocument, readDocuments, synced } from '../core/documents';
+import { queries } from '../core/queries';
 import { isOutsideNumber } from '../tolls/toll.rules';
 import { mayRing } from '../tolls/toll.service';
 import { bookingPath, conferencePath, readTakenRooms, type Booking } from './booking.store';
@@ -130,6 +131,16 @@ export async function saveConference(
   });
 }
 
+function writeCancellation(
+  context: ServerContext,
+  transaction: Transaction,
+  before: Conference,
+  hostName: string,
+): Conference {
+  transaction.delete(context.db.doc(bookingPath(before.tenantId, before.id)));
+  return publish(context, transaction, { before, after: { ...before, status: 'cancelled' }, hostName });
+}
+
 /** Frees the room and tells the invitees. A repeat changes nothing. */
 export async function cancelConference(context: ServerContext, host: Host, id: string): Promise<Conference> {
   const hostName = await checkMembers(context, host, []);
@@ -139,7 +150,19 @@ export async function cancelConference(context: ServerContext, host: Host, id: s
     if (before.status === 'cancelled') return before;
     if (statusAt(before, context.now()) === 'ended') throw new Failure('conference_closed');
 
-    transaction.delete(context.db.doc(bookingPath(host.tenantId, id)));
-    return publish(context, transaction, { before, after: { ...before, status: 'cancelled' }, hostName });
+    return writeCancellation(context, transaction, before, hostName);
   });
+}
+
+/** Nobody could change the conferences of a host who has left. Reads them, and returns their cancellation. */
+export async function prepareHostDeparture(
+  context: ServerContext,
+  transaction: Transaction,
+  host: { uid: string; name: string },
+): Promise<() => void> {
+  const { docs } = await transaction.get(queries.conferencesOfHost(context.db, host.uid));
+  const open = docs
+    .map((stored) => conferenceSchema.parse(stored.data()))
+    .filter((conference) => ['scheduled', 'live'].includes(statusAt(conference, context.now())));
+  return () => open.forEach((conference) => writeCancellation(context, transaction, conference, host.name));
 }

@@ -43,6 +43,9 @@ export const queries = {
   newestNotice: (db: Firestore, uid: string): Query =>
     db.collection(paths.notices(uid)).orderBy('createdAt', 'desc').limit(1),
 
+  conferencesOfHost: (db: Firestore, uid: string): Query =>
+    db.collection(paths.conferences).where('hostId', '==', uid),
+
   begunConferences: (db: Firestore, nowMs: number): Query =>
     db
       .collection(paths.conferences)

@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { prepareHostDeparture } from '../conferences/conference.service';
 import type { ServerContext } from '../core/context';
 import { listDevicesOf, unbindDevice } from '../devices/device.store';
 import { extensionPath, readExtension, writeDirectoryRow, type Extension } from './extension.store';
@@ -16,7 +17,9 @@ export async function prepareDeparture(
   holder: Extension,
 ): Promise<() => void> {
   const devices = await listDevicesOf(context, holder.uid, transaction);
+  const cancelConferences = await prepareHostDeparture(context, transaction, holder);
   return () => {
+    cancelConferences();
     for (const device of devices) unbindDevice(context, transaction, device);
     writeDirectoryRow(context, transaction, tenantId, holder, false);
   };

@@ -1,5 +1,6 @@
 import { paths } from '@/contracts/paths';
 import { sweepConferences } from '@/functions/src/conferences/sweep-conferences';
+import { removeExtension } from '@/functions/src/extensions/holder.service';
 
 import { newPhone, signedInPhone } from '../support/phones';
 import { GUEST, invite, newOffice } from './office';
@@ -26,6 +27,19 @@ test('each invitee hears once of what concerns them, however often a request is 
   expect(notices[1][1]).toMatchObject({ title: 'Budget', hostName: ada.name, startAt: at(90) });
   expect(notices[2][1]).toMatchObject({ startAt: first.startAt });
   await refused(save(moved), 'conference_closed');
+});
+
+test('a host who leaves the company frees their rooms, and the invitees are told', async () => {
+  const { context, company, people, plan, save, noticesOf } = await newOffice({ conferenceRooms: ['8001'] });
+  const [ada, bruno, chloe] = people;
+  await save(plan());
+  await removeExtension(context, company.id, ada.extension);
+
+  expect((await noticesOf(bruno)).map(({ kind }) => kind)).toEqual([
+    'conference_invited',
+    'conference_cancelled',
+  ]);
+  expect((await save(plan(), chloe)).channelId).toBe('8001');
 });
 
 test('hosts who save at once never share a room, which is held from Join until the end', async () => {
