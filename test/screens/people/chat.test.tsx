@@ -70,6 +70,8 @@ test('failed messages stay, to be retried by a tap or discarded', async () => {
   await mark('Sent');
   expect(sentBodies(server)).toEqual(['Keep me']);
   expect(screen.queryByText('Drop me')).toBeNull();
+  await press('Undo');
+  expect(screen.getByText('Drop me')).toBeOnTheScreen();
 });
 
 test('a message that is too long, or finds no storage, is refused and stays in the input', async () => {

@@ -9,7 +9,8 @@ import { formatNumber } from '@/contracts/dialling';
 import { usePlaceCall } from '@/src/domains/calling/components/use-place-call.hook';
 import { selectPersonByNumber, selectRegion } from '@/src/domains/directory/directory.selectors';
 import type { ChatMessage } from '@/src/domains/messaging/messaging.selectors';
-import { discardWrite, retryWrite } from '@/src/domains/outbox/outbox.service';
+import { useDiscard } from '@/src/domains/outbox/components/use-discard.hook';
+import { retryWrite } from '@/src/domains/outbox/outbox.service';
 import { useMenu } from '@/src/domains/shared/components/use-menu.hook';
 import { useAppDispatch } from '@/src/domains/shared/components/use-store.hook';
 import type { RootState } from '@/src/domains/shared/store.types';
@@ -29,6 +30,7 @@ export function useMessageActions(): MessageActions {
   const store = useStore<RootState>();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const discard = useDiscard();
   const offer = useMenu();
   const toast = useToast();
   const { call, canCall } = usePlaceCall();
@@ -60,8 +62,8 @@ export function useMessageActions(): MessageActions {
     return {
       retry,
       showMenu(message) {
-        const { body, mark, itemId } = message;
-        const failed = mark === 'failed' && !!itemId;
+        const { id, body, mark } = message;
+        const failed = mark === 'failed';
         return offer({ title: words.message }, [
           failed && { label: common.retry, icon: 'refresh', run: () => retry(message) },
           { ...copying, run: () => copy(body) },
@@ -70,7 +72,7 @@ export function useMessageActions(): MessageActions {
             icon: 'trash-outline',
             look: 'outline',
             accent: 'red',
-            run: () => dispatch(discardWrite(itemId)),
+            run: () => discard(id),
           },
         ]);
       },
@@ -79,5 +81,5 @@ export function useMessageActions(): MessageActions {
         if (url) await Linking.openURL(url).catch(() => toast({ fill: 'red', message: words.notOpened }));
       },
     };
-  }, [call, canCall, common, dispatch, navigation, offer, store, toast, words]);
+  }, [call, canCall, common, discard, dispatch, navigation, offer, store, toast, words]);
 }
