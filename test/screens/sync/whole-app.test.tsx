@@ -1,10 +1,11 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { Root } from '@/app/root';
 // Loaded here, so that compiling it is not counted against the first wait.
 import '@/app/shell/phone';
 import { startRuntime } from '@/app/start-runtime';
+import { THEMES } from '@/constants/theme';
 import { conversationIdOf } from '@/contracts/messages';
 import { selectUnreadTotal } from '@/src/domains/messaging/messaging.selectors';
 import { draftChanged } from '@/src/domains/messaging/messaging.slice';
@@ -20,8 +21,8 @@ const resize = (width: number) =>
   happen(() => Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } }));
 
 let ports, app;
-async function start() {
-  app = await startSignedIn(ports);
+async function start(run = startSignedIn) {
+  app = await run(ports);
   render(<Root store={app.store} />);
   await see('Connected');
 }
@@ -30,7 +31,7 @@ async function restart() {
   await happen(screen.unmount);
   app.stop();
   ports.engine = createFakeCallEngine();
-  await start();
+  await start(startRuntime);
 }
 function brunoSays(body: string) {
   const conversationId = conversationIdOf('me', bruno.id);
@@ -110,6 +111,16 @@ test('signing out warns of a draft', async () => {
   await press('Settings');
   await press('Sign out');
   await see(/1 item has not been sent yet/);
+});
+
+test('the chosen theme outlives a restart', async () => {
+  const ink = () => StyleSheet.flatten(screen.getByText('Connected').props.style).color;
+  await start();
+  expect(ink()).toBe(THEMES.light.colors.text.muted);
+  await press('Settings');
+  await press('Dark', 'radio');
+  await restart();
+  expect(ink()).toBe(THEMES.dark.colors.text.muted);
 });
 
 test('a second tab touches no stored data until the first has closed', async () => {
