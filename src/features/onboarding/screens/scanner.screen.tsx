@@ -27,18 +27,17 @@ export function ScannerScreen(): ReactNode {
     dispatch(codeOffered({ code, source: 'scan' }));
   };
 
-  return (
-    <Page
-      title={setup.scan}
-      scrolls={false}
-      onBack={navigation.goBack}
-      footer={<Button look="outline" label={setup.manual} onPress={navigation.goBack} />}
-    >
-      {failed ? (
+  const manualEntry = <Button label={setup.manual} onPress={navigation.goBack} />;
+  if (failed) {
+    return (
+      <Page title={setup.scan} scrolls={false} onBack={navigation.goBack} footer={manualEntry}>
         <EmptyState icon="videocam-off-outline" title={words.failedTitle} hint={words.failedHint} />
-      ) : (
-        <QrCamera hint={words.hint} onRead={read} onFailure={() => setFailed(true)} />
-      )}
-    </Page>
+      </Page>
+    );
+  }
+  return (
+    <QrCamera hint={words.hint} onRead={read} onFailure={() => setFailed(true)} onBack={navigation.goBack}>
+      {manualEntry}
+    </QrCamera>
   );
 }

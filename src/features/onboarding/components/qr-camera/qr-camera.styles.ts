@@ -23,6 +23,13 @@ export const qrCameraStyles = ({ colors, space, radius }: Theme) =>
       // Dims everything outside the frame.
       boxShadow: `0 0 0 2000px ${colors.scrim}`,
     },
+    back: {
+      position: 'absolute',
+      top: space.sm,
+      left: space.sm,
+      borderRadius: radius.pill,
+      backgroundColor: THEMES.dark.colors.chrome,
+    },
     hint: {
       maxWidth: 320,
       padding: space.row,

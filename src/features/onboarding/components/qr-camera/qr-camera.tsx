@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text/app-text';
+import { IconButton } from '@/components/ui/icon-button/icon-button';
+import { useKitWords } from '@/hooks/use-kit-words.hook';
 import { useStyles } from '@/hooks/use-styles.hook';
 
 import { qrCameraStyles } from './qr-camera.styles';
@@ -11,8 +13,9 @@ import { prepareQrDecoder } from './qr-decoder';
 
 const REPEAT_AFTER_MS = 5000;
 
-export function QrCamera({ hint, onRead, onFailure }: QrCameraProps): ReactNode {
+export function QrCamera({ hint, onRead, onFailure, onBack, children }: QrCameraProps): ReactNode {
   const styles = useStyles(qrCameraStyles);
+  const { back } = useKitWords();
   const [decoderReady, setDecoderReady] = useState(false);
   // Readings pass through state, because in a browser the camera keeps the first callback that it is given.
   const [reading, setReading] = useState<{ content: string; at: number } | null>(null);
@@ -48,11 +51,15 @@ export function QrCamera({ hint, onRead, onFailure }: QrCameraProps): ReactNode 
         />
       )}
       <View style={styles.frame} />
+      <View style={styles.back}>
+        <IconButton icon="arrow-back" tone="onFill" label={back} onPress={onBack} />
+      </View>
       <View style={styles.hint}>
         <AppText variant="small" tone="onFill" centered>
           {hint}
         </AppText>
       </View>
+      {children}
     </View>
   );
 }
