@@ -100,14 +100,9 @@ async function seedConferences(tenantId: string, uidAt: UidAt): Promise<void> {
   }
 }
 
-/** The company of logins.json, with something on every tab. Its last login has nothing, for the empty states. */
-export async function seedLivedInCompany(options: {
-  socketUrl: string;
-  domain?: string;
-}): Promise<SeededCompany & { welcomeFolder: string }> {
+/** Puts something on every tab. The last login has nothing, for the empty states. */
+export async function addSampleData({ company, people }: SeededCompany): Promise<void> {
   const context = devContext();
-  const seeded = await seedCompany({ domain: devLogins.domain, ...options });
-  const { company, people } = seeded;
   const uidAt: UidAt = (place) => people[place]!.uid;
 
   const batch = context.db.batch();
@@ -115,10 +110,22 @@ export async function seedLivedInCompany(options: {
   const conversationIds = seedChats(batch, uidAt);
   await batch.commit();
 
-  const holders = await listExtensions(context, company.id);
   await Promise.all([
     ...conversationIds.map((id) => recomputeConversation(context, id)),
     seedConferences(company.id, uidAt),
+  ]);
+}
+
+/** The company of logins.json, with its sample data and its welcome messages. */
+export async function seedLivedInCompany(options: {
+  socketUrl: string;
+  domain?: string;
+}): Promise<SeededCompany & { welcomeFolder: string }> {
+  const context = devContext();
+  const seeded = await seedCompany({ domain: devLogins.domain, ...options });
+  const holders = await listExtensions(context, seeded.company.id);
+  await Promise.all([
+    addSampleData(seeded),
     writeWelcomes(context, seeded, holders, { folder: WELCOME_FOLDER, language: 'en' }),
   ]);
   return { ...seeded, welcomeFolder: WELCOME_FOLDER };
