@@ -27,6 +27,14 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Inside the control, where no list or panel can clip it. */
+      :focus-visible {
+        outline-offset: -2px;
+      }
+      /* A heading or panel holds the focus only so that reading starts there. */
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

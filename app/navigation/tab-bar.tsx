@@ -61,7 +61,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               variant={width === 'desktop' ? 'label' : 'tag'}
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={width === 'phone' ? 1.1 : 1.4}
+ style={width === 'phone' && styles.smallLabel}
             >
               {label}
             </AppText>

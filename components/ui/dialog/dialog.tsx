@@ -24,7 +24,8 @@ export function Dialog({ question, onAnswer }: DialogProps): ReactNode {
       onRequestClose={() => onAnswer(null)}
     >
       <View style={styles.scrim}>
-        <ScrollView style={styles.sheet} contentContainerStyle={styles.content}>
+        {/* It takes the focus first, so that an Enter held too long cannot confirm. */}
+        <ScrollView tabIndex={-1} style={styles.sheet} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="heading">
             {title}
           </AppText>

@@ -1,14 +1,18 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useFocusArea } from '@/hooks/use-focus-area.hook';
+
 import { inertStyles as styles } from './inert.styles';
 
 /** While something covers its content, keeps touches, the keyboard and screen readers out of it. */
 export function Inert({ when, children }: PropsWithChildren<{ when: boolean }>): ReactNode {
   // React Native's types lack the browser's attribute; phones ignore it.
   const browserAttribute = { inert: when };
+  const area = useFocusArea(!when);
   return (
     <View
+ ref={area}
       {...browserAttribute}
       aria-hidden={when}
       collapsable={false}

@@ -21,6 +21,7 @@ export function TextBox({ icon, invalid, trailing, onFocus, onBlur, ...input }: 
         </View>
       )}
       <TextInput
+        maxFontSizeMultiplier={2}
         {...input}
         aria-invalid={invalid}
         keyboardAppearance={mode}

@@ -79,11 +79,13 @@ test('a call is placed, answered and ended by keyboard alone', async ({ signedIn
   await expect(callScreen(ada)).toContainText('•••');
   await pressByKeyboard(bruno, 'Transfer');
   await expect(bruno.button(/Chloé Marchetti/)).toBeVisible();
+  await expect(callScreen(bruno).getByRole('heading', { name: 'Transfer' })).toBeFocused();
   await Promise.all([look(ada, 'in-call-keys'), look(bruno, 'transfer')]);
 
   await bruno.page.keyboard.press('Escape');
   await pressByKeyboard(bruno, 'End');
   await expect(callScreen(ada)).toBeHidden();
+  await expect(ada.field('Number')).toBeFocused();
   await expect(callScreen(bruno)).toBeHidden();
 
   await test.step('Enter answers and Escape ends', async () => {

@@ -76,6 +76,7 @@ test('checks 3 and 5: a scanned code must be a setup code, and works once', asyn
 test('check 4: manual entry leads to the keypad, which outlasts a restart, until sign-out', async ({
   freshInstall,
   company,
+  pbx,
 }) => {
   const phone = await freshInstall({ permissions: ['microphone'] });
   const { page, context } = phone;
@@ -106,6 +107,7 @@ test('check 4: manual entry leads to the keypad, which outlasts a restart, until
     await context.clearPermissions();
     await context.grantPermissions([]);
     await expect(phone.button('Call emergency services')).toBeInViewport({ ratio: 1 });
+    await expect(heading(phone, 'Microphone access is off')).toBeFocused();
     await page.keyboard.type('202');
     await look(phone, 'microphone-sheet');
     await page.setViewportSize({ width: 320, height: 568 });
@@ -113,6 +115,26 @@ test('check 4: manual entry leads to the keypad, which outlasts a restart, until
     await context.grantPermissions(['microphone']);
     await expect(page.getByRole('alertdialog')).toBeHidden();
     await expect(phone.field('Number')).toHaveValue('');
+  });
+
+  await test.step('Settings works by keyboard, and the focus follows screens and dialogs', async () => {
+    await phone.button('Settings').press('Enter');
+    await expect(heading(phone, 'Settings')).toBeFocused();
+    for (const control of [page.getByRole('radio', { name: 'Away' }), page.getByRole('switch', { name: 'Pause' })]) {
+      await control.press('Space');
+      await expect(control).toBeChecked();
+      await expect(control).toHaveCSS('outline-style', 'auto');
+    }
+
+    await phone.button('Sign out').press('Enter');
+    await expect(page.getByRole('dialog').locator(':focus')).toContainText('Sign out of this phone?');
+    await page.keyboard.press('Escape');
+    await expect(phone.button('Sign out')).toBeFocused();
+    await phone.button('Back').press('Enter');
+    await expect(phone.button('Settings')).toBeFocused();
+    await look(phone, 'paused');
+    await phone.button('Resume').click();
+    await phone.connected();
   });
 
   await test.step('Test my line measures an echo', async () => {
@@ -133,6 +155,16 @@ test('check 4: manual entry leads to the keypad, which outlasts a restart, until
   await phone.expectAccessible();
   await phone.button('Back').click();
 
+  await test.step('a password that the phone system now refuses is asked for again', async () => {
+    await phone.button('Back').click();
+    pbx.logins[0].password += ' changed';
+    phone.network.cut();
+    await phone.button('Sign in again').click();
+    await look(phone, 'sign-in-again');
+    await phone.button('Cancel').click();
+  });
+
+  await phone.button('Settings').click();
   await page.getByRole('radio', { name: 'Español' }).click();
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
   await phone.screenshots('settings-spanish');

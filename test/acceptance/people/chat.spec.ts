@@ -10,6 +10,7 @@ test('check 10: a message written offline is pending, then sent, delivered and r
   const [ada, bruno] = await Promise.all([signedIn(0), signedIn(1)]);
   await ada.openTab('Chat');
   await expect(ada.page.getByText('Start a chat with a colleague')).toBeVisible();
+  await ada.expectAccessible();
   await ada.screenshots('chats-empty');
   await ada.button('New chat').click();
   await expect(chatWith(ada, bruno)).toBeVisible();
@@ -76,6 +77,10 @@ test('a new desktop shows a long chat beside the list, scrolls back to its start
     await expect(bubble(desk, 'Line 0.')).toBeInViewport({ timeout: 500 });
   }).toPass();
   await expect(desk.button('Go to the newest message')).toBeVisible();
+
+  // Tab and screen readers follow the page's order, which reused rows must keep.
+  const drawn = (await desk.page.getByRole('article').allTextContents()).map((row) => row.match(/Line \d+\./)[0]);
+  expect(drawn).toEqual(bodies.filter((body) => drawn.includes(body)));
 
   // Under another screen a list keeps its place, and still draws only the rows near it.
   await desk.button('View colleague').click();

@@ -43,6 +43,7 @@ test('checks 6 and 7: a client is added, edited and deleted, offline too, and a 
   await openClients(phone);
   await phone.field('Search clients').fill('MULLER 0123');
   await expect(phone.button('Zoë Müller Globex')).toBeVisible();
+  await phone.expectAccessible();
   await phone.setOffline(false);
   await expect(desk.button('Zoë Müller Globex')).toBeVisible();
 

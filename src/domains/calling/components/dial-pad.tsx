@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text/app-text';
@@ -68,10 +68,10 @@ export function PadAction({ icon, label, fill, onPress, ...touchable }: IconButt
   );
 }
 
-export function DialPad({ children, ...keys }: KeysProps & { children?: ReactNode }): ReactNode {
+export function DialPad({ children, ref, ...keys }: KeysProps & { children?: ReactNode; ref?: Ref<View> }): ReactNode {
   const styles = useStyles(dialPadStyles);
   return (
-    <View style={[styles.pad, !children && styles.keysAlone]}>
+    <View ref={ref} style={[styles.pad, !children && styles.keysAlone]}>
       <Keys {...keys} />
       {children && <View style={styles.row}>{children}</View>}
     </View>

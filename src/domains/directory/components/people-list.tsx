@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text/app-text';
 import { EmptyState } from '@/components/ui/empty-state/empty-state';
+import { ListCell } from '@/components/ui/list-cell/list-cell';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
@@ -54,6 +55,7 @@ export function PeopleList<Item>({
     <FlashList
       ref={list}
       data={items}
+      CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={STAYS_PUT}
       keyboardShouldPersistTaps="handled"

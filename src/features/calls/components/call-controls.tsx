@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useFocusArea } from '@/hooks/use-focus-area.hook';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { takeCall } from '@/src/domains/calling/calling.service';
 import { happened } from '@/src/domains/calling/calling.slice';
@@ -18,13 +19,14 @@ export function CallControls({ call, onOpen }: { call: Call; onOpen(panel: CallP
   const styles = useStyles(callFrameStyles);
   const words = useText().calls;
   const dispatch = useAppDispatch();
+  const area = useFocusArea();
   const speaker = useSpeaker();
   const { id: callId, muted } = call;
   const isHeld = call.hold !== null;
   const disabled = call.answeredAt === null || call.transferring;
 
   return (
-    <View style={styles.controls}>
+    <View ref={area} style={styles.controls}>
       <CallControl
         icon="mic-off"
         label={words.mute}

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text/app-text';
+import { useFocusArea } from '@/hooks/use-focus-area.hook';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { sendKey } from '@/src/domains/calling/calling.service';
 import { DialPad } from '@/src/domains/calling/components/dial-pad';
@@ -15,6 +16,7 @@ const MOST_DOTS = 16;
 export function CallKeys({ callId }: { callId: string }): ReactNode {
   const styles = useStyles(callFrameStyles);
   const dispatch = useAppDispatch();
+  const area = useFocusArea();
   const [sent, setSent] = useState(0);
   const send = useCallback(
     (key: string) => {
@@ -30,7 +32,7 @@ export function CallKeys({ callId }: { callId: string }): ReactNode {
       <AppText aria-hidden variant="heading" centered allowFontScaling={false} style={styles.sentKeys}>
         {'•'.repeat(Math.min(sent, MOST_DOTS))}
       </AppText>
-      <DialPad onKey={send} />
+      <DialPad ref={area} onKey={send} />
     </>
   );
 }

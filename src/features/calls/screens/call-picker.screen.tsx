@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDialogs } from '@/components/ui/dialog/dialog-host';
 import { Page } from '@/components/ui/page/page';
 import { formatNumber } from '@/contracts/dialling';
+import { useFocusArea } from '@/hooks/use-focus-area.hook';
 import { useStyles } from '@/hooks/use-styles.hook';
 import type { Call } from '@/src/domains/calling/calling.types';
 import { usePlaceCall } from '@/src/domains/calling/components/use-place-call.hook';
@@ -27,6 +28,7 @@ export function CallPickerScreen({ purpose, call, onClose }: CallPickerProps): R
   const styles = useStyles(callFrameStyles);
   const words = useText().calls;
   const dispatch = useAppDispatch();
+  const area = useFocusArea();
   const dialogs = useDialogs();
   const region = useAppSelector(selectRegion);
   const placing = usePlaceCall();
@@ -48,7 +50,7 @@ export function CallPickerScreen({ purpose, call, onClose }: CallPickerProps): R
   };
 
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.picker}>
+    <SafeAreaView ref={area} edges={['top', 'left', 'right']} style={styles.picker}>
       <Page title={words[purpose]} subtitle={`${title} · ${status}`} onBack={onClose} scrolls={false}>
         <ColleaguePicker
           onPick={({ extension, name }) => pick(extension, name)}

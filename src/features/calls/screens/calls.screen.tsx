@@ -4,6 +4,7 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner/banner';
 import { FilterPills } from '@/components/ui/filter-pills/filter-pills';
+import { ListCell } from '@/components/ui/list-cell/list-cell';
 import { ListPage } from '@/components/ui/list-page/list-page';
 import type { CallRecord } from '@/contracts/calls';
 import { useWidth } from '@/hooks/use-width.hook';
@@ -110,6 +111,7 @@ export function CallsScreen(): ReactNode {
           // A new call starts the list afresh, so that it is in view and first for the keyboard too.
           key={`${filter} ${records[0]?.id}`}
           data={records}
+          CellRendererComponent={ListCell}
           keyExtractor={({ id }) => id}
           onEndReached={() => dispatch(loadOlderCalls())}
           ListFooterComponent={OlderCalls}

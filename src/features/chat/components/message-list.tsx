@@ -3,6 +3,7 @@ import { useState, type ReactNode, type RefObject } from 'react';
 import { Keyboard, View, type NativeScrollEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button/icon-button';
+import { ListCell } from '@/components/ui/list-cell/list-cell';
 import { useStyles } from '@/hooks/use-styles.hook';
 import {
   selectFirstUnreadId,
@@ -58,6 +59,7 @@ export function MessageList({ peer, thread, listRef }: MessageListProps): ReactN
       <FlashList
         ref={listRef}
         data={messages}
+        CellRendererComponent={ListCell}
         keyExtractor={idOf}
         initialScrollIndex={firstUnread < 0 ? undefined : firstUnread}
         maintainVisibleContentPosition={NEWEST_AT_BOTTOM}

@@ -3,6 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/app-text/app-text';
+import { ListCell } from '@/components/ui/list-cell/list-cell';
 import { useStyles } from '@/hooks/use-styles.hook';
 import type { ShownConference } from '@/src/domains/conferences/conferences.rules';
 import { useDates } from '@/src/i18n/use-text.hook';
@@ -27,6 +28,7 @@ export function Agenda({ conferences, now, currentId, onOpen }: AgendaProps): Re
   return (
     <FlashList
       data={conferences}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       contentContainerStyle={styles.list}
       maintainVisibleContentPosition={FROM_THE_TOP}

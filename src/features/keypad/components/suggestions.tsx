@@ -54,7 +54,7 @@ function Match({ person, onFill }: { person: Person; onFill(text: string): void 
   );
 }
 
-/** The strip under the number: Paste, the contacts that match, or a way to keep a new number. */
+/** The strip above the number: Paste, the contacts that match, or a way to keep a new number. */
 export function Suggestions({ typed, dialled, onFill }: SuggestionsProps): ReactNode {
   const styles = useStyles(keypadStyles);
   const words = useText().calls.keypad;

@@ -96,12 +96,10 @@ export function KeypadScreen(): ReactNode {
       contentContainerStyle={isLow ? styles.sideBySide : styles.column}
     >
       <View style={isLow ? styles.displayBeside : styles.display}>
-        <View style={styles.top}>
+        <Suggestions typed={typed} dialled={dialled} onFill={fill} />
+        <View style={styles.readout}>
           <NumberField typed={typed} onEdit={edit} onSubmit={dial} />
           <Destination dialled={dialled} />
-        </View>
-        <Suggestions typed={typed} dialled={dialled} onFill={fill} />
-        <View style={styles.callerId}>
           <Badge icon="business" label={calls.keypad.callerId(callerId)} />
         </View>
       </View>

@@ -7,11 +7,10 @@ export const keypadStyles = ({ colors, space, size, radius, type }: Theme) =>
     page: { flex: 1, backgroundColor: colors.page },
     column: { flexGrow: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
     sideBySide: { flexGrow: 1, flexDirection: 'row' },
-    display: { flexGrow: 5 },
+    display: { flexGrow: 3 },
     displayBeside: { flex: 1, justifyContent: 'center' },
     padBeside: { flex: 1, paddingVertical: space.sm },
-    top: { flexGrow: 3, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: space.md },
-    callerId: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xs },
+    readout: { alignItems: 'center', paddingHorizontal: space.md, paddingBottom: space.sm },
     bottom: { flexGrow: 1, minHeight: 2 },
     number: {
       width: '100%',
@@ -27,7 +26,7 @@ export const keypadStyles = ({ colors, space, size, radius, type }: Theme) =>
     },
     longNumber: { fontSize: type.heading.fontSize },
     noNumber: { fontFamily: FONTS.regular, fontSize: type.title.fontSize },
-    destination: { minHeight: type.label.lineHeight },
+    destination: { minHeight: type.label.lineHeight, marginBottom: space.sm },
     strip: { flexGrow: 1, flexShrink: 0, minHeight: size.touch + space.xs },
     chips: {
       flexGrow: 1,

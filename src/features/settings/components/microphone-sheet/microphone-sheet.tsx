@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/app-text/app-text';
 import { Button } from '@/components/ui/button/button';
 import { IconTile } from '@/components/ui/icon-tile/icon-tile';
+import { useFocusArea } from '@/hooks/use-focus-area.hook';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { PermissionButton } from '@/src/domains/account/components/permission-button';
 import { SystemSettingsButton } from '@/src/domains/account/components/system-settings-button';
@@ -22,10 +23,11 @@ export function MicrophoneSheet(): ReactNode {
   const words = useText().onboarding.microphoneSheet;
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const area = useFocusArea();
   const canAsk = useAppSelector(selectPermissions).microphone !== 'denied';
 
   return (
-    <View role="alertdialog" aria-modal aria-label={words.title} style={styles.scrim}>
+    <View ref={area} role="alertdialog" aria-modal aria-label={words.title} style={styles.scrim}>
       <BottomSheet
         accessible={false}
         accessibilityRole={null}

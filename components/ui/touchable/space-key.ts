@@ -1,0 +1,2 @@
+/** A phone presses every kind of control with Space by itself. */
+export const spaceKey = {};
