@@ -28,7 +28,7 @@
         visibility: hidden;
       }
       /* Inside the control, where no list or panel can clip it. */
-      :focus-visible {
+      [role]:focus-visible {
         outline-offset: -2px;
       }
       /* A heading or panel holds the focus only so that reading starts there. */

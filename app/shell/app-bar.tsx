@@ -71,7 +71,7 @@ export function AppBar(): ReactNode {
         subtitle={
           <View role="status" aria-live="polite" style={styles.lineStatus}>
             <Icon {...MARKS[condition]} size={14} />
-            <AppText variant="caption" tone="muted" style={styles.lineWords}>
+            <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.4} style={styles.lineWords}>
               {settings.line.conditions[condition]}
             </AppText>
           </View>

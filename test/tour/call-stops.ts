@@ -47,6 +47,7 @@ export async function troubledCalls(tourist) {
 
   const colleague = await signedIn(1);
   await dial(tourist, colleague.extension);
+  await tourist.button(text.mute).waitFor();
   await stop('call-ringing', text.status.ringing);
   await colleague.button('Answer').click();
 

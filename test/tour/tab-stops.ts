@@ -3,8 +3,8 @@ export async function keypadAndHistory({ button, field, openTab, stop, press, wo
   await stop('keypad-empty', calls.keypad.paste, { wide: true });
   await field(calls.keypad.number).fill('20');
   await stop('keypad-matches', 'Bruno');
-  await field(calls.keypad.number).fill('(415) 555-0122');
-  await stop('keypad', 'Marguerite');
+  await field(calls.keypad.number).fill('202');
+  await stop('keypad', words.contacts.presence.available);
 
   await openTab(common.tabs.Calls);
   await stop('history', 'Tomás', { wide: true });
@@ -31,7 +31,7 @@ export async function contacts({ field, openTab, stop, press, words }) {
   await press(common.discard);
 }
 
-export async function chat({ field, openTab, stop, press, words }) {
+export async function chat({ page, field, openTab, stop, press, words }) {
   const { common, chat: text } = words;
   await openTab(common.tabs.Chat);
   await stop('chats', 'They did.');
@@ -42,6 +42,7 @@ export async function chat({ field, openTab, stop, press, words }) {
     await field(text.message).fill(line);
     await press(text.send);
   }
+  await page.getByRole('img', { name: text.marks.sent, exact: true }).nth(1).waitFor();
   await stop('conversation', 'I booked a room', { wide: true });
   await press(common.back);
 }

@@ -16,7 +16,7 @@ export function Badge({ icon, label, accent = 'brand' }: BadgeProps): ReactNode 
     <View style={styles.holder}>
       <View style={[styles.badge, { backgroundColor }]}>
         <Icon name={icon} size={14} tone={accent} />
-        <AppText variant="tag" tone={accent} style={styles.label}>
+        <AppText variant="tag" tone={accent} maxFontSizeMultiplier={1.6} style={styles.label}>
           {label}
         </AppText>
       </View>

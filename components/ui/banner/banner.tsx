@@ -30,12 +30,12 @@ export function Banner({ message, fill = 'brand', action }: BannerProps): ReactN
   return (
     <View role="alert" style={[styles.banner, { backgroundColor }]}>
       <Icon name={ICONS[fill]} tone="onFill" />
-      <AppText variant="small" tone="onFill" style={styles.message}>
+      <AppText variant="small" tone="onFill" maxFontSizeMultiplier={1.6} style={styles.message}>
         {message}
       </AppText>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" tone="onFill" centered style={styles.actionLabel}>
+          <AppText variant="label" tone="onFill" centered maxFontSizeMultiplier={1.6} style={styles.actionLabel}>
             {action.label}
           </AppText>
         </Touchable>

@@ -17,6 +17,8 @@ export const dialogStyles = ({ colors, space, radius }: Theme) =>
       maxWidth: 400,
       maxHeight: '85%',
       borderRadius: radius.lg,
+      borderWidth: 1,
+      borderColor: colors.card,
       backgroundColor: colors.page,
     },
     content: { gap: space.sm, padding: space.lg },

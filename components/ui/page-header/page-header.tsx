@@ -19,7 +19,7 @@ export function PageHeader({ icon, title, subtitle, action }: PageHeaderProps): 
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="small" tone="muted">
+          <AppText variant="small" tone="muted" maxFontSizeMultiplier={1.4}>
             {subtitle}
           </AppText>
         )}

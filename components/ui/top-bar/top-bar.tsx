@@ -21,7 +21,7 @@ export function TopBar({ title, subtitle, onBack, leading, actions }: TopBarProp
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
+          <AppText variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </AppText>
         ) : (

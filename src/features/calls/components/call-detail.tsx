@@ -77,7 +77,7 @@ export function CallDetail({ call, onBack }: { call: CallRecord; onBack?(): void
       <UnsentNotice recordId={call.id} />
       <View style={styles.party}>
         <Avatar {...avatar} size={80} />
-        <AppText variant="title" centered selectable>
+        <AppText variant="title" centered selectable maxFontSizeMultiplier={1.6}>
           {title}
         </AppText>
         {!!detail && (

@@ -20,6 +20,8 @@ interface CallPartyProps {
 
 const PULSE_MS = 1500;
 const SHORT_NAME_LENGTH = 18;
+/** The same for all three lines, so that the name stays the largest. */
+const MOST_ENLARGED = 1.5;
 
 /** With reduced motion, Reanimated goes straight to the end of the pulse, where it is invisible. */
 function PulsingRing(): ReactNode {
@@ -28,7 +30,7 @@ function PulsingRing(): ReactNode {
   useEffect(() => progress.set(withRepeat(withTiming(1, { duration: PULSE_MS }), -1)), [progress]);
   const pulse = useAnimatedStyle(() => ({
     opacity: 0.5 * (1 - progress.get()),
-    transform: [{ scale: 1 + 0.4 * progress.get() }],
+    transform: [{ scale: 1 + 0.3 * progress.get() }],
   }));
   return <Animated.View style={[styles.ring, pulse]} />;
 }
@@ -54,16 +56,16 @@ export function CallParty({ call, crowded }: CallPartyProps): ReactNode {
         variant={isRoomy ? 'headline' : smallVariant}
         centered
         numberOfLines={isBrief ? 1 : 2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MOST_ENLARGED}
       >
         {title}
       </AppText>
       {!!detail && !isBrief && (
-        <AppText tone="muted" centered numberOfLines={2}>
+        <AppText tone="muted" centered numberOfLines={2} maxFontSizeMultiplier={MOST_ENLARGED}>
           {detail}
         </AppText>
       )}
-      <CallStatus call={call} variant="strong" centered />
+      <CallStatus call={call} variant="strong" centered maxFontSizeMultiplier={MOST_ENLARGED} />
     </View>
   );
 }

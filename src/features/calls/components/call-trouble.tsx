@@ -36,7 +36,8 @@ function OtherFailure({ failed }: { failed: FinishedCall }): ReactNode {
 /** The most pressing thing that is wrong: with this call, or with another that has just failed. */
 export function CallTrouble({ call, failed }: { call: Call; failed: FinishedCall | null }): ReactNode {
   const words = useText().calls;
-  if (call.reconnecting) return <Banner fill="amber" message={words.reconnecting} />;
-  if (call.silent && call.state === 'active') return <Banner fill="amber" message={words.noAudio} />;
-  return failed && <OtherFailure failed={failed} />;
+  const styles = useStyles(callFrameStyles);
+  const warning = call.reconnecting ? words.reconnecting : call.silent && call.state === 'active' && words.noAudio;
+  const trouble = warning ? <Banner fill="amber" message={warning} /> : failed && <OtherFailure failed={failed} />;
+  return trouble && <View style={styles.trouble}>{trouble}</View>;
 }

@@ -18,7 +18,7 @@ export function Profile({ avatar, name, company }: ProfileProps): ReactNode {
     <View style={styles.profile}>
       {avatar}
       <View style={styles.profileWords}>
-        <AppText role="heading" variant="title" centered selectable>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.6} centered selectable>
           {name}
         </AppText>
         {!!company && (
