@@ -62,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               tone={tone}
               numberOfLines={1}
               maxFontSizeMultiplier={width === 'phone' ? 1.1 : 1.4}
- style={width === 'phone' && styles.smallLabel}
+              style={width === 'phone' && styles.smallLabel}
             >
               {label}
             </AppText>

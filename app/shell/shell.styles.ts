@@ -16,7 +16,12 @@ export const shellStyles = ({ colors, space, size, radius }: Theme) =>
     },
     lineStatus: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     lineWords: { flexShrink: 1 },
-    lineNotice: { padding: space.sm, borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.chrome },
+    lineNotice: {
+      padding: space.sm,
+      borderBottomWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.chrome,
+    },
     settings: {
       width: size.touch,
       height: size.touch,

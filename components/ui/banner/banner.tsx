@@ -35,7 +35,13 @@ export function Banner({ message, fill = 'brand', action }: BannerProps): ReactN
       </AppText>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" tone="onFill" centered maxFontSizeMultiplier={1.6} style={styles.actionLabel}>
+          <AppText
+            variant="label"
+            tone="onFill"
+            centered
+            maxFontSizeMultiplier={1.6}
+            style={styles.actionLabel}
+          >
             {action.label}
           </AppText>
         </Touchable>

@@ -12,7 +12,7 @@ export function Inert({ when, children }: PropsWithChildren<{ when: boolean }>):
   const area = useFocusArea(!when);
   return (
     <View
- ref={area}
+      ref={area}
       {...browserAttribute}
       aria-hidden={when}
       collapsable={false}

@@ -120,7 +120,10 @@ test('check 4: manual entry leads to the keypad, which outlasts a restart, until
   await test.step('Settings works by keyboard, and the focus follows screens and dialogs', async () => {
     await phone.button('Settings').press('Enter');
     await expect(heading(phone, 'Settings')).toBeFocused();
-    for (const control of [page.getByRole('radio', { name: 'Away' }), page.getByRole('switch', { name: 'Pause' })]) {
+    for (const control of [
+      page.getByRole('radio', { name: 'Away' }),
+      page.getByRole('switch', { name: 'Pause' }),
+    ]) {
       await control.press('Space');
       await expect(control).toBeChecked();
       await expect(control).toHaveCSS('outline-style', 'auto');

@@ -79,7 +79,9 @@ test('a new desktop shows a long chat beside the list, scrolls back to its start
   await expect(desk.button('Go to the newest message')).toBeVisible();
 
   // Tab and screen readers follow the page's order, which reused rows must keep.
-  const drawn = (await desk.page.getByRole('article').allTextContents()).map((row) => row.match(/Line \d+\./)[0]);
+  const drawn = (await desk.page.getByRole('article').allTextContents()).map(
+    (row) => row.match(/Line \d+\./)[0],
+  );
   expect(drawn).toEqual(bodies.filter((body) => drawn.includes(body)));
 
   // Under another screen a list keeps its place, and still draws only the rows near it.

@@ -14,7 +14,11 @@ test('calls through the stand-in PBX are audible', async ({ company, pbx, signed
   });
 
   await test.step('a second call waits, is answered, and both go on under the call bar', async () => {
-    const hangUpOutside = await pbx.ring({ domain: company.domain, extension: ada.extension, number: '+14155550171' });
+    const hangUpOutside = await pbx.ring({
+      domain: company.domain,
+      extension: ada.extension,
+      number: '+14155550171',
+    });
     await expectCall(ada, '(415) 555-0171', 'Incoming call');
     await ada.expectAccessible();
     await ada.button('Answer').click();

@@ -68,7 +68,12 @@ export async function photograph(page, looks, arrange?: () => Promise<void>) {
   return pictures;
 }
 
-export async function saveSideBySide(page, pictures: string[], file: string, css = 'main { background: grey }') {
+export async function saveSideBySide(
+  page,
+  pictures: string[],
+  file: string,
+  css = 'main { background: grey }',
+) {
   const sheet = await page.context().browser().newPage();
   await sheet.setContent(
     `<style>main { display: inline-flex; align-items: start; gap: 12px } ${css}</style>

@@ -68,7 +68,11 @@ export function PadAction({ icon, label, fill, onPress, ...touchable }: IconButt
   );
 }
 
-export function DialPad({ children, ref, ...keys }: KeysProps & { children?: ReactNode; ref?: Ref<View> }): ReactNode {
+export function DialPad({
+  children,
+  ref,
+  ...keys
+}: KeysProps & { children?: ReactNode; ref?: Ref<View> }): ReactNode {
   const styles = useStyles(dialPadStyles);
   return (
     <View ref={ref} style={[styles.pad, !children && styles.keysAlone]}>

@@ -37,7 +37,13 @@ function OtherFailure({ failed }: { failed: FinishedCall }): ReactNode {
 export function CallTrouble({ call, failed }: { call: Call; failed: FinishedCall | null }): ReactNode {
   const words = useText().calls;
   const styles = useStyles(callFrameStyles);
-  const warning = call.reconnecting ? words.reconnecting : call.silent && call.state === 'active' && words.noAudio;
-  const trouble = warning ? <Banner fill="amber" message={warning} /> : failed && <OtherFailure failed={failed} />;
+  const warning = call.reconnecting
+    ? words.reconnecting
+    : call.silent && call.state === 'active' && words.noAudio;
+  const trouble = warning ? (
+    <Banner fill="amber" message={warning} />
+  ) : (
+    failed && <OtherFailure failed={failed} />
+  );
   return trouble && <View style={styles.trouble}>{trouble}</View>;
 }

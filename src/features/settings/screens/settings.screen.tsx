@@ -33,7 +33,9 @@ export function SettingsScreen(): ReactNode {
       <View style={styles.profile}>
         <OwnAvatar size={56} />
         <View style={styles.names}>
-          <AppText variant="heading" maxFontSizeMultiplier={1.6}>{displayName}</AppText>
+          <AppText variant="heading" maxFontSizeMultiplier={1.6}>
+            {displayName}
+          </AppText>
           <AppText variant="small" tone="muted">
             {company.name}
           </AppText>
