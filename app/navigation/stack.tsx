@@ -13,7 +13,7 @@ function ScreenSurround({ children }: PropsWithChildren): ReactNode {
   const navigation = useNavigation();
   const focused = useIsFocused();
   return (
-    <Inert when={!focused}>
+    <Inert when={!focused} takesFocus={navigation.getState()?.type !== 'tab'}>
       <Guarded onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</Guarded>
     </Inert>
   );

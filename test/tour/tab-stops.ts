@@ -3,8 +3,8 @@ export async function keypadAndHistory({ button, field, openTab, stop, press, wo
   await stop('keypad-empty', calls.keypad.paste, { wide: true });
   await field(calls.keypad.number).fill('20');
   await stop('keypad-matches', 'Bruno');
-  await field(calls.keypad.number).fill('202');
-  await stop('keypad', words.contacts.presence.available);
+  await field(calls.keypad.number).fill('4155550122');
+  await stop('keypad', 'Marguerite');
 
   await openTab(common.tabs.Calls);
   await stop('history', 'Tomás', { wide: true });

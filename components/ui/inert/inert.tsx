@@ -5,11 +5,17 @@ import { useFocusArea } from '@/hooks/use-focus-area.hook';
 
 import { inertStyles as styles } from './inert.styles';
 
+interface InertProps extends PropsWithChildren {
+  when: boolean;
+  /** False where an area around this one brings the focus back. */
+  takesFocus?: boolean;
+}
+
 /** While something covers its content, keeps touches, the keyboard and screen readers out of it. */
-export function Inert({ when, children }: PropsWithChildren<{ when: boolean }>): ReactNode {
+export function Inert({ when, takesFocus = true, children }: InertProps): ReactNode {
   // React Native's types lack the browser's attribute; phones ignore it.
   const browserAttribute = { inert: when };
-  const area = useFocusArea(!when);
+  const area = useFocusArea(takesFocus && !when);
   return (
     <View
       ref={area}

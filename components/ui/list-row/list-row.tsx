@@ -1,5 +1,5 @@
 import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useStyles } from '@/hooks/use-styles.hook';
 
@@ -8,6 +8,9 @@ import { SwipingContext } from '../swipe-row/swiping.context';
 import { Touchable } from '../touchable/touchable';
 import { listRowStyles } from './list-row.styles';
 import type { ListRowProps } from './list-row.types';
+
+/** Above this font scale, a name no longer fits on one line beside the time. */
+const LARGE_TEXT = 1.3;
 
 export function ListRow({
   leading,
@@ -24,6 +27,8 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles(listRowStyles);
   const swiping = use(SwipingContext);
+  const wraps = useWindowDimensions().fontScale > LARGE_TEXT;
+  const lines = wraps ? 2 : 1;
   return (
     <View style={[styles.row, current && styles.current]}>
       <Touchable
@@ -33,8 +38,8 @@ export function ListRow({
       >
         {leading}
         <View style={styles.words}>
-          <View style={styles.line}>
-            <AppText variant="strong" tone={titleTone} numberOfLines={1} style={styles.grow}>
+          <View style={!wraps && styles.line}>
+            <AppText variant="strong" tone={titleTone} numberOfLines={lines} style={!wraps && styles.grow}>
               {title}
             </AppText>
             {!!time && (
@@ -46,7 +51,7 @@ export function ListRow({
           {(!!detail || !!status) && (
             <View style={styles.line}>
               {detailMark}
-              <AppText variant="small" tone="muted" numberOfLines={1} style={styles.grow}>
+              <AppText variant="small" tone="muted" numberOfLines={lines} style={styles.grow}>
                 {detail}
               </AppText>
               {status}

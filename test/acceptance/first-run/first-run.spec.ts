@@ -103,20 +103,6 @@ test('check 4: manual entry leads to the keypad, which outlasts a restart, until
     await phone.connected();
   });
 
-  await test.step('a revoked microphone blocks everything behind its sheet', async () => {
-    await context.clearPermissions();
-    await context.grantPermissions([]);
-    await expect(phone.button('Call emergency services')).toBeInViewport({ ratio: 1 });
-    await expect(heading(phone, 'Microphone access is off')).toBeFocused();
-    await page.keyboard.type('202');
-    await look(phone, 'microphone-sheet');
-    await page.setViewportSize({ width: 320, height: 568 });
-    await expect(phone.button('Call emergency services')).toBeInViewport({ ratio: 1 });
-    await context.grantPermissions(['microphone']);
-    await expect(page.getByRole('alertdialog')).toBeHidden();
-    await expect(phone.field('Number')).toHaveValue('');
-  });
-
   await test.step('Settings works by keyboard, and the focus follows screens and dialogs', async () => {
     await phone.button('Settings').press('Enter');
     await expect(heading(phone, 'Settings')).toBeFocused();
@@ -140,6 +126,20 @@ test('check 4: manual entry leads to the keypad, which outlasts a restart, until
     await phone.connected();
   });
 
+  await test.step('a revoked microphone blocks everything behind its sheet', async () => {
+    await context.clearPermissions();
+    await context.grantPermissions([]);
+    await expect(phone.button('Call emergency services')).toBeInViewport({ ratio: 1 });
+    await expect(heading(phone, 'Microphone access is off')).toBeFocused();
+    await page.keyboard.type('202');
+    await look(phone, 'microphone-sheet');
+    await page.setViewportSize({ width: 320, height: 568 });
+    await expect(phone.button('Call emergency services')).toBeInViewport({ ratio: 1 });
+    await context.grantPermissions(['microphone']);
+    await expect(page.getByRole('alertdialog')).toBeHidden();
+    await expect(phone.field('Number')).toHaveValue('');
+  });
+
   await test.step('Test my line measures an echo', async () => {
     await phone.button('Settings').click();
     await look(phone, 'settings');
@@ -160,8 +160,9 @@ test('check 4: manual entry leads to the keypad, which outlasts a restart, until
 
   await test.step('a password that the phone system now refuses is asked for again', async () => {
     await phone.button('Back').click();
+    await phone.setOffline(true);
     pbx.logins[0].password += ' changed';
-    phone.network.cut();
+    await phone.setOffline(false);
     await phone.button('Sign in again').click();
     await look(phone, 'sign-in-again');
     await phone.button('Cancel').click();

@@ -26,10 +26,7 @@ interface PeopleListProps<Item> {
   header?: ReactElement | null;
 }
 
-/**
- * A searched list of any length. A new query starts at the top. Rows are keyed by place: FlashList never
- * reorders them in the page, so with ids a search would scramble the order for keyboards and screen readers.
- */
+/** A searched list of any length. A new query starts at the top, and rows are keyed by place, so none moves. */
 export function PeopleList<Item>({
   items,
   query,

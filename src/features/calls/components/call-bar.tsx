@@ -26,10 +26,23 @@ function Bar({ call }: { call: Call }): ReactNode {
       style={[styles.bar, (call.state === 'held' || call.reconnecting || call.silent) && styles.troubled]}
     >
       <Icon name={call.muted ? 'mic-off' : 'call'} size={18} tone="onFill" />
-      <AppText variant="label" tone="onFill" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="label"
+        tone="onFill"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.name}
+      >
         {title}
       </AppText>
-      <CallStatus call={call} variant="small" tone="onFill" numberOfLines={1} style={styles.status} />
+      <CallStatus
+        call={call}
+        variant="small"
+        tone="onFill"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.status}
+      />
       <Icon name="chevron-up" size={18} tone="onFill" />
     </Touchable>
   );

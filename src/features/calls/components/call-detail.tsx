@@ -81,7 +81,7 @@ export function CallDetail({ call, onBack }: { call: CallRecord; onBack?(): void
           {title}
         </AppText>
         {!!detail && (
-          <AppText tone="muted" centered selectable>
+          <AppText tone="muted" centered selectable maxFontSizeMultiplier={1.6}>
             {detail}
           </AppText>
         )}

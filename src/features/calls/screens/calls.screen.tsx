@@ -108,7 +108,7 @@ export function CallsScreen(): ReactNode {
         <EmptyList collection="calls" icon="call-outline" {...empty} />
       ) : (
         <FlashList
-          // A new call starts the list afresh, so that it is in view and first for the keyboard too.
+          // A new call starts the list afresh, so that it is in view.
           key={`${filter} ${records[0]?.id}`}
           data={records}
           CellRendererComponent={ListCell}

@@ -49,6 +49,7 @@ export function Destination({ dialled }: { dialled: Dialled }): ReactNode {
       tone={dialled.kind === 'emergency' ? 'red' : 'brand'}
       centered
       numberOfLines={1}
+      maxFontSizeMultiplier={1.6}
       style={styles.destination}
     >
       {describe()}
