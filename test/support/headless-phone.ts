@@ -88,6 +88,5 @@ export async function startHeadlessPhone(
     },
   };
   await phone.start(customToken);
-  await phone.synced();
   return phone;
 }

@@ -9,5 +9,6 @@ afterEach(() => Promise.all(running.splice(0).map((phone) => phone.kill())));
 export const runPhone: typeof startHeadlessPhone = async (...given) => {
   const phone = await startHeadlessPhone(...given);
   running.push(phone);
+  await phone.synced();
   return phone;
 };
