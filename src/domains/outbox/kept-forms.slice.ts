@@ -12,9 +12,11 @@ export const keptFormsSlice = createSlice({
         .filter(({ id }) => id !== payload.id)
         .concat(Object.keys(payload.changes).length > 0 ? payload : []),
   },
+  selectors: { selectKeptFormCount: (forms) => forms.length },
 });
 
 export const { formKept } = keptFormsSlice.actions;
+export const { selectKeptFormCount } = keptFormsSlice.selectors;
 
 declare module '@/src/domains/shared/store.types' {
   interface RootState extends WithSlice<typeof keptFormsSlice> {}

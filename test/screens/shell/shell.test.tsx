@@ -7,6 +7,7 @@ import { startRuntime } from '@/app/start-runtime';
 import { Failure } from '@/contracts/failures';
 import { writeSetupLink } from '@/contracts/setup-code';
 import { sendMessage } from '@/src/domains/messaging/messaging.service';
+import { formKept } from '@/src/domains/outbox/kept-forms.slice';
 import { createFakePorts } from '@/test/fakes/fake-ports';
 import { provisionReply } from '@/test/support/sample-provisioning';
 import { startSignedIn } from '@/test/support/start-signed-in';
@@ -155,9 +156,10 @@ describe('signed in', () => {
   it('warns of unsent items before signing out', async () => {
     act(() => ports.device.setOnline(false));
     await act(() => app.store.dispatch(sendMessage('peer', 'Unsent')));
+    act(() => void app.store.dispatch(formKept({ id: 'client', changes: { name: 'Half typed' } })));
     await press('Settings');
     await press('Sign out');
-    await see(/1 item has not been sent yet/);
+    await see(/2 items have not been sent yet/);
     await press('Sign out');
     expect(await see('Setup')).toBeOnTheScreen();
   });

@@ -5,6 +5,7 @@ import { useDialogs } from '@/components/ui/dialog/dialog-host';
 import { signOut } from '@/src/domains/account/sign-out.service';
 import { selectOnCall } from '@/src/domains/calling/calling.selectors';
 import { selectDraftCount } from '@/src/domains/messaging/messaging.selectors';
+import { selectKeptFormCount } from '@/src/domains/outbox/kept-forms.slice';
 import { selectUnsentCount } from '@/src/domains/outbox/outbox.selectors';
 import { useAppDispatch, useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
@@ -13,7 +14,9 @@ export function SignOutButton(): ReactNode {
   const words = useText().settings.signOut;
   const dispatch = useAppDispatch();
   const dialogs = useDialogs();
-  const unsent = useAppSelector((state) => selectUnsentCount(state) + selectDraftCount(state));
+  const unsent = useAppSelector(
+    (state) => selectUnsentCount(state) + selectDraftCount(state) + selectKeptFormCount(state),
+  );
   const onCall = useAppSelector(selectOnCall);
 
   const askThenSignOut = async (): Promise<void> => {
