@@ -1,5 +1,7 @@
 import { EMULATORS } from '@/dev/emulators/emulator-settings';
 
+import { breakSettings } from '../support/app/break-settings';
+
 async function submitSetup({ field, press, words, company }, { extension, password }) {
   const { setup } = words.onboarding;
   await field(setup.domain).fill(company.domain);
@@ -73,15 +75,6 @@ export async function settings({ page, stop, press, words }) {
   await press(common.back);
 }
 
-/** Settings lists the themes with `Object.entries`, so this makes that screen, and no other, throw. */
-function breakSettings() {
-  const { entries } = Object;
-  Object.entries = (object) => {
-    if (object.system && object.dark) throw new Error('Broken for the tour');
-    return entries(object);
-  };
-}
-
 export async function lineTrouble({ page, context, pbx, stop, press, setOffline, words }) {
   const { common, settings: text, onboarding } = words;
   await press(text.title);
@@ -90,7 +83,7 @@ export async function lineTrouble({ page, context, pbx, stop, press, setOffline,
   await stop('line-paused', text.line.pausedNotice, { wide: true });
   await press(text.line.resume);
 
-  await page.evaluate(breakSettings);
+  await breakSettings(page);
   await press(text.title);
   await stop('crash', common.crashTitle);
   await press(common.back);

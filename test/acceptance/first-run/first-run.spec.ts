@@ -1,5 +1,6 @@
 import { writeSetupCode, writeSetupLink } from '@/contracts/setup-code';
 
+import { expectAccessible } from '../../support/app/looks';
 import { expect, test } from '../fixtures';
 
 test.use({ seed: { company: { features: { dialplan: true, guestDialOut: false, mobileFallback: true } } } });
@@ -35,6 +36,11 @@ test('checks 1 and 2: the license blocks until accepted, and a denied camera is 
   await look(phone, 'camera-denied');
   await phone.button('Enter manually').click();
   await expect(phone.field('Server domain')).toBeVisible();
+
+  const secondTab = await phone.context.newPage();
+  await secondTab.goto(phone.page.url());
+  await expect(secondTab.getByText('Longcord is open in another tab')).toBeVisible();
+  await expectAccessible(secondTab);
 });
 
 test('checks 3 and 5: a scanned code must be a setup code, and works once', async ({

@@ -1,5 +1,6 @@
+import { breakSettings } from '../../support/app/break-settings';
 import { expectCall, expectNoCall, pickParty } from '../../support/app/call-steps';
-import { expectConversation, expectHearing, test } from '../fixtures';
+import { expect, expectConversation, expectHearing, test } from '../fixtures';
 
 test('calls through the stand-in PBX are audible', async ({ company, pbx, signedIn }) => {
   const [ada, bruno, brunosTablet] = await Promise.all([signedIn(0), signedIn(1), signedIn(1)]);
@@ -13,7 +14,7 @@ test('calls through the stand-in PBX are audible', async ({ company, pbx, signed
     await expectHearing(ada, [ada]);
   });
 
-  await test.step('a second call waits, is answered, and both go on under the call bar', async () => {
+  await test.step('a second call waits, is answered, and goes on when a screen crashes', async () => {
     const hangUpOutside = await pbx.ring({
       domain: company.domain,
       extension: ada.extension,
@@ -26,6 +27,13 @@ test('calls through the stand-in PBX are audible', async ({ company, pbx, signed
     await ada.expectAccessible();
     await ada.button('Minimize call').click();
     await ada.expectAccessible();
+
+    await breakSettings(ada.page);
+    await ada.button('Settings').click();
+    await expect(ada.page.getByText('This screen ran into a problem')).toBeVisible();
+    await ada.expectAccessible();
+    await expectHearing(ada, [pbx]);
+    await ada.button('Back').click();
     hangUpOutside();
     await ada.button(/^Return to call, Echo test/).click();
     await hangUp(ada);
@@ -55,6 +63,7 @@ test('calls through the stand-in PBX are audible', async ({ company, pbx, signed
     await ada.dial('415 555 0170');
     await expectHearing(ada, [pbx]);
     await pickParty(ada, 'Transfer', bruno.name);
+    await ada.expectAccessible();
     await ada.button('Transfer now').click();
     await expectCall(bruno, '(415) 555-0170', 'Incoming call');
     await bruno.button('Answer').click();

@@ -28,7 +28,7 @@ export const callFrameStyles = ({ colors, space, size, radius }: Theme) =>
       paddingVertical: space.row,
     },
     roomyFooter: { paddingTop: space.xl, paddingBottom: space.xxl },
-    trouble: { marginBottom: space.md },
+    aboveControls: { marginBottom: space.md },
     emptyPlace: { width: '33%' },
     controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: space.row },
     otherCall: {

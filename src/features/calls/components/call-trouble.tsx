@@ -45,5 +45,5 @@ export function CallTrouble({ call, failed }: { call: Call; failed: FinishedCall
   ) : (
     failed && <OtherFailure failed={failed} />
   );
-  return trouble && <View style={styles.trouble}>{trouble}</View>;
+  return trouble && <View style={styles.aboveControls}>{trouble}</View>;
 }

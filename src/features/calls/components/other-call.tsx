@@ -18,10 +18,10 @@ export function OtherCall({ call, action }: { call: Call; action: ButtonProps })
   return (
     <View role="group" aria-label={title} style={styles.otherCall}>
       <View style={styles.fill}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
-        <CallStatus call={call} variant="caption" />
+        <CallStatus call={call} variant="caption" maxFontSizeMultiplier={1.4} />
       </View>
       <Button look="text" {...action} />
     </View>

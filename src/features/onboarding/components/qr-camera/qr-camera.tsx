@@ -4,8 +4,10 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text/app-text';
 import { IconButton } from '@/components/ui/icon-button/icon-button';
+import { THEMES } from '@/constants/theme';
 import { useKitWords } from '@/hooks/use-kit-words.hook';
 import { useStyles } from '@/hooks/use-styles.hook';
+import { ThemeContext } from '@/hooks/use-theme.hook';
 
 import { qrCameraStyles } from './qr-camera.styles';
 import type { QrCameraProps } from './qr-camera.types';
@@ -59,7 +61,7 @@ export function QrCamera({ hint, onRead, onFailure, onBack, children }: QrCamera
           {hint}
         </AppText>
       </View>
-      {children}
+      <ThemeContext value={THEMES.dark}>{children}</ThemeContext>
     </View>
   );
 }
