@@ -26,11 +26,11 @@ const untranspiledPackages = [
   'nanoid',
 ];
 
-const onPhone = (name, platform, folder) => ({
+const onPhone = (platform, folders) => ({
   ...shared,
-  displayName: name,
+  displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: [`<rootDir>/test/${folder}/**/*.test.ts?(x)`],
+  testMatch: folders.map((folder) => `<rootDir>/test/${folder}/**/*.test.ts?(x)`),
   setupFilesAfterEnv: ['<rootDir>/test/support/view-library-mocks.tsx'],
   transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
 });
@@ -39,9 +39,8 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     onNode('unit'),
-    onPhone('screens', 'ios', 'screens'),
-    onPhone('android', 'android', 'native'),
-    onPhone('ios', 'ios', 'native'),
+    onPhone('android', ['native']),
+    onPhone('ios', ['native', 'screens']),
     onNode('server', {
       globalSetup: '<rootDir>/test/server/support/start-emulators.js',
       globalTeardown: '<rootDir>/test/server/support/stop-emulators.js',
