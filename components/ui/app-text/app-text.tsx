@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
 import { useStyles } from '@/hooks/use-styles.hook';
-import { useTheme } from '@/hooks/use-theme.hook';
 
-import { appTextStyles } from './app-text.styles';
+import { appTextStyles, toneStyles } from './app-text.styles';
 import type { AppTextProps } from './app-text.types';
 
 export function AppText({
@@ -16,12 +15,12 @@ export function AppText({
   ...text
 }: AppTextProps): ReactNode {
   const styles = useStyles(appTextStyles);
-  const color = useTheme().colors.text[tone];
+  const color = useStyles(toneStyles)[tone];
   return (
     <Text
       maxFontSizeMultiplier={2}
       {...text}
-      style={[styles[variant], { color }, numeric && styles.numeric, centered && styles.centered, style]}
+      style={[styles[variant], color, numeric && styles.numeric, centered && styles.centered, style]}
     />
   );
 }

@@ -1,12 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useTheme } from '@/hooks/use-theme.hook';
 
 import type { IconProps } from './icon.types';
 
 /** Always decoration: the control or text beside it carries the name. */
-export function Icon({ name, size = 20, tone = 'plain', color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'plain', color }: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Ionicons
@@ -17,4 +17,4 @@ export function Icon({ name, size = 20, tone = 'plain', color }: IconProps): Rea
       style={{ lineHeight: size }}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text/app-text';
@@ -12,8 +12,8 @@ import { peopleListStyles } from './people-list.styles';
 
 /** A list that fits on two screens is easier to scan without letters in between. */
 const LETTERED_FROM = 20;
-/** Rows beyond the screen are redrawn on every key press of a search, so there are few. */
-const DRAW_DISTANCE = 150;
+/** Rows beyond the screen are redrawn on every key press of a search, so they wait for a scroll. */
+const DRAW_DISTANCE = { resting: 10, scrolling: 150 };
 const STAYS_PUT = { disabled: true };
 
 interface PeopleListProps<Item> {
@@ -37,6 +37,7 @@ export function PeopleList<Item>({
   const styles = useStyles(peopleListStyles);
   const words = useText().contacts;
   const list = useRef<FlashListRef<Item>>(null);
+  const [scrolledQuery, setScrolledQuery] = useState<string>();
   useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
 
   if (items.length === 0 && !header) {
@@ -53,9 +54,10 @@ export function PeopleList<Item>({
       ref={list}
       data={items}
       CellRendererComponent={ListCell}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={scrolledQuery === query ? DRAW_DISTANCE.scrolling : DRAW_DISTANCE.resting}
       maintainVisibleContentPosition={STAYS_PUT}
       keyboardShouldPersistTaps="handled"
+      onScroll={({ nativeEvent }) => setScrolledQuery(nativeEvent.contentOffset.y > 0 ? query : undefined)}
       onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={header}
       renderItem={({ item, index }) => {
