@@ -16,7 +16,7 @@ export function until(store: AppStore, condition: (state: RootState) => unknown)
       stop();
       resolve();
     };
-    const stop = store.subscribe(check);
+    const stop = store.watch(check);
     check();
   });
 }

@@ -8,9 +8,9 @@ import { selectPersonByNumber } from '../directory/directory.selectors';
 import { peerOf } from '../history/history.rules';
 import { alertRaised, type AlertCodes } from '../shared/alerts.slice';
 import type { Selector, Thunk } from '../shared/store.types';
-import { selectForeground, selectOnline } from '../shared/surroundings.slice';
+import { selectOnline } from '../shared/surroundings.slice';
 import { MOST_CALLS } from './calling.rules';
-import { selectLineStatus, selectLiveCall, selectLiveCalls, selectOnCall } from './calling.selectors';
+import { selectLineStatus, selectLiveCall, selectLiveCalls } from './calling.selectors';
 import { happened } from './calling.slice';
 import type { CallsEvent } from './calling.types';
 
@@ -36,9 +36,6 @@ const selectCallsObstacle: Selector<Obstacle> = (state) => {
   if (calls.some((call) => call.state === 'connecting')) return 'stillConnecting';
   return calls.length >= MOST_CALLS ? 'tooManyCalls' : null;
 };
-
-/** Another call must go on hold at once, and off screen there is no next frame to wait for. */
-const selectMayYield: Selector<boolean> = (state) => selectForeground(state) && !selectOnCall(state);
 
 /** By the company's rules, and the emergency numbers of the country that this phone is set to. */
 export const readDialled =
@@ -66,7 +63,7 @@ const dial =
 
     const peer = peerOf(number, options.peerName ?? selectPersonByNumber(state, number)?.name);
     const consultFor = options.consultFor ?? null;
-    dispatch(happened({ type: 'placed', callId, peer, consultFor }, { yields: selectMayYield(state) }));
+    dispatch(happened({ type: 'placed', callId, peer, consultFor }));
     for (const event of early) dispatch(happened(event));
     return callId;
   };
@@ -137,9 +134,8 @@ export const takeCall =
     for (const other of selectLiveCalls(getState())) {
       if (other !== call && other.state === 'connecting') engine.hangup(other.id);
     }
-    const yields = selectMayYield(getState());
     if (!call.taken) engine.answer(callId);
-    dispatch(happened({ type: 'taken', callId }, { yields }));
+    dispatch(happened({ type: 'taken', callId }));
   };
 
 export const playKey =

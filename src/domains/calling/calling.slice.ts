@@ -10,15 +10,17 @@ import { openingShown } from '../shared/openings.slice';
 import { advance, NO_CALLS } from './calling.rules';
 import type { CallsEvent } from './calling.types';
 
+/** The engine needs the thread just after these, for the server's challenge or the microphone, so screens wait. */
+const SETTING_UP: CallsEvent['type'][] = ['placed', 'taken', 'active'];
+
 export const callingSlice = createSlice({
   name: 'calling',
   initialState: NO_CALLS,
   reducers: {
     happened: {
-      /** With `yields`, the state changes at once but screens hear of it at the next frame, after the engine's work. */
-      prepare: (event: CallsEvent, { yields = false }: { yields?: boolean } = {}) => ({
+      prepare: (event: CallsEvent) => ({
         payload: { event, at: Date.now() },
-        meta: { [SHOULD_AUTOBATCH]: yields },
+        meta: { [SHOULD_AUTOBATCH]: SETTING_UP.includes(event.type) },
       }),
       reducer: (calls, { payload }: PayloadAction<{ event: CallsEvent; at: number }>) =>
         advance(original(calls) ?? calls, payload.event, payload.at),

@@ -1,5 +1,5 @@
 import { combineSlices, configureStore, createAction, createListenerMiddleware } from '@reduxjs/toolkit';
-import type { Reducer } from '@reduxjs/toolkit';
+import type { Reducer, StoreEnhancer } from '@reduxjs/toolkit';
 
 import type { Ports } from '@/src/ports/ports';
 
@@ -10,6 +10,15 @@ import type { RootState } from './store.types';
 export const accountForgotten = createAction('accountForgotten');
 
 const DEVICE_SLICES = ['surroundings', 'alerts', 'preferences', 'permissions'];
+
+/** How long screens may wait to hear of a batched action. A response within 100 ms still feels instant. */
+const SCREENS_WAIT_MS = 100;
+
+/** It sits beneath the batching. */
+const withWatch: StoreEnhancer<Pick<AppStore, 'watch'>> = (create) => (reducer, state) => {
+  const store = create(reducer, state);
+  return { ...store, watch: store.subscribe };
+};
 
 export function createStore(ports: Ports, slices: Parameters<typeof combineSlices>): AppStore {
   const combined = combineSlices(...slices) as unknown as Reducer<RootState>;
@@ -27,5 +36,7 @@ export function createStore(ports: Ports, slices: Parameters<typeof combineSlice
       defaults({ thunk: { extraArgument: ports }, immutableCheck: false, serializableCheck: false }).prepend(
         createListenerMiddleware().middleware,
       ),
+    enhancers: (defaults) =>
+      defaults({ autoBatch: { type: 'timer', timeout: SCREENS_WAIT_MS } }).concat(withWatch),
   });
 }

@@ -6,7 +6,11 @@ import type { Unsubscribe } from '@/src/ports/subscription';
 import type { AppDispatch, RootState } from './store.types';
 import type { Scope } from './watcher.types';
 
-export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
+  dispatch: AppDispatch;
+  /** Unlike `subscribe`, which screens use, it is never put off by a batched action. */
+  watch: Store['subscribe'];
+};
 
 export function openScope(store: AppStore, ports: Ports): { scope: Scope; close: Unsubscribe } {
   const controller = new AbortController();
@@ -29,7 +33,7 @@ export function openScope(store: AppStore, ports: Ports): { scope: Scope; close:
     onChange(selector, listener) {
       let current = selector(store.getState());
       keep(
-        store.subscribe(() => {
+        store.watch(() => {
           if (signal.aborted) return;
           const previous = current;
           current = selector(store.getState());

@@ -22,10 +22,26 @@ beforeEach(async () => {
 });
 afterEach(() => phone.stop());
 
+test('Answer stops the ringing at once, and screens hear of it within 100 ms', async () => {
+  const callId = phone.engine.incoming();
+  await pass(1000);
+  const screens = jest.fn();
+  phone.store.subscribe(screens);
+  expect(phone.sound()).toBe('ringtone');
+
+  phone.dispatch(takeCall(callId));
+  await pass(0);
+  expect(selectCurrentCall(phone.store.getState()).state).toBe('active');
+  expect(phone.sound()).toBe(null);
+  expect(screens).not.toHaveBeenCalled();
+  await pass(100);
+  expect(screens).toHaveBeenCalledTimes(1);
+});
+
 describe('an outgoing call', () => {
   test('reaches the engine before the store, in wire form, with the caller ID only when external', () => {
     const dialledAtFirstChange = [];
-    phone.store.subscribe(() => dialledAtFirstChange.push(phone.engine.dialled.length));
+    phone.store.watch(() => dialledAtFirstChange.push(phone.engine.dialled.length));
     for (const typed of ['(202) 555-0123', '201', '*97', ''])
       phone.dispatch(hangUp(phone.dispatch(placeCall(typed))));
 

@@ -3,9 +3,7 @@ import type { Listener } from '@/src/ports/subscription';
 
 const SYSTEM_OUTPUT = '';
 
-interface BrowserOutputs extends Pick<CallAudio, 'chooseRoute' | 'onRoutes'> {
-  refresh(): Promise<void>;
-}
+type BrowserOutputs = Pick<CallAudio, 'chooseRoute' | 'onRoutes'>;
 
 /** A browser names its outputs only once it may use the microphone. */
 async function listOutputs(): Promise<AudioRoute[]> {
@@ -32,7 +30,9 @@ export function createBrowserOutputs(tones: readonly HTMLAudioElement[]): Browse
     // An unplugged headset must not leave the call silent.
     if (!available.some(({ id }) => id === chosenId)) chosenId = SYSTEM_OUTPUT;
     await direct(chosenId).catch(() => direct((chosenId = SYSTEM_OUTPUT)));
-    routes = { available, currentId: chosenId || (available[0]?.id ?? null) };
+    const latest = { available, currentId: chosenId || (available[0]?.id ?? null) };
+    if (JSON.stringify(latest) === JSON.stringify(routes)) return;
+    routes = latest;
     listeners.forEach((listener) => listener(routes));
   };
 
@@ -43,7 +43,6 @@ export function createBrowserOutputs(tones: readonly HTMLAudioElement[]): Browse
   }).observe(document.body, { childList: true });
 
   return {
-    refresh,
     chooseRoute(routeId) {
       chosenId = routeId;
       return refresh();

@@ -16,7 +16,7 @@ export function createCallAudio(): CallAudio {
   const tones = new Audio();
   const keys = new Audio();
   // The ringer stays on the system's output, to be heard with the headset lying on the desk.
-  const { refresh, ...routing } = createBrowserOutputs([tones, keys]);
+  const routing = createBrowserOutputs([tones, keys]);
   let playing: HTMLAudioElement | undefined;
 
   const ringIfRefused = (): void => {
@@ -38,10 +38,8 @@ export function createCallAudio(): CallAudio {
       const file = KEY_FILES[key];
       if (file) start(Object.assign(keys, { src: addressOf(file) }));
     },
-    setInCall(inCall) {
-      if (inCall) void refresh();
-    },
     // A browser shares the audio with everything else.
+    setInCall: () => undefined,
     onInterruption: () => () => undefined,
   };
 }
