@@ -1,7 +1,7 @@
+import { heapMegabytes } from '../../support/browser/heap';
 import { expect, test } from './fixtures';
 
 const CALLS = 200;
-const MEGABYTE = 1024 * 1024;
 
 /** Runs in the page. The phone calls its own extension, so each round is one call out and one in. */
 async function callOurselves({ number, rounds }) {
@@ -25,13 +25,9 @@ async function callOurselves({ number, rounds }) {
 }
 
 test(`${CALLS} calls in a row leave nothing behind`, async ({ newExtension }) => {
-  const { page, context, number, census, seen } = await newExtension();
-  const devTools = await context.newCDPSession(page);
-  const heapSize = async () => {
-    await devTools.send('HeapProfiler.collectGarbage');
-    return (await devTools.send('Runtime.getHeapUsage')).usedSize;
-  };
-  const before = await heapSize();
+  const phone = await newExtension();
+  const { page, number, census, seen } = phone;
+  const before = await heapMegabytes(phone);
 
   await page.evaluate(callOurselves, { number, rounds: CALLS / 2 });
   // SIP keeps each transaction for 32 s (RFC 6026 §7). Then the line's own remain: registration, voicemail, keep-alive.
@@ -39,5 +35,5 @@ test(`${CALLS} calls in a row leave nothing behind`, async ({ newExtension }) =>
     .poll(census, { timeout: 60_000 })
     .toEqual({ connections: 0, microphones: 0, players: 0, timers: 3 });
   expect(seen({ type: 'ended' }).length + seen({ reason: 'busy' }).length).toBe(CALLS);
-  expect((await heapSize()) - before).toBeLessThan(5 * MEGABYTE);
+  expect((await heapMegabytes(phone)) - before).toBeLessThan(5);
 });

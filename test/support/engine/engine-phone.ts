@@ -2,26 +2,13 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { buildSync } from 'esbuild';
-
-import { temporaryFolder, writeFiles } from '../processes';
+import { bundlePage } from '../browser/bundle-page';
+import { addCensus } from '../browser/census';
 import { createInbox, waitingBy } from './inbox';
 
 export const inRealTime = waitingBy(sleep, 5, 30_000);
 
 let pageUrl: string;
-
-function buildPage() {
-  const folder = temporaryFolder('engine');
-  writeFiles(folder, { 'index.html': '<!doctype html><body><script src="engine.js"></script>' });
-  buildSync({
-    entryPoints: [path.join(__dirname, 'engine-page.ts')],
-    outfile: path.join(folder, 'engine.js'),
-    bundle: true,
-    resolveExtensions: ['.web.ts', '.ts', '.js'],
-  });
-  return `file://${folder}/index.html`;
-}
 
 /** Runs the shipped engine, without the app, in a Chromium phone. Each of its commands becomes a method. */
 export async function runEngineOn(phone) {
@@ -33,7 +20,8 @@ export async function runEngineOn(phone) {
     socket.on('framereceived', ({ payload }) => wire.push({ sent: false, text: String(payload) }));
   });
   await page.exposeFunction('report', events.add);
-  await page.goto((pageUrl ??= buildPage()));
+  await addCensus(page);
+  await page.goto((pageUrl ??= bundlePage(path.join(__dirname, 'engine-page.ts')).url));
 
   const names: string[] = await page.evaluate(() => Object.keys(globalThis.engine));
   const command =
