@@ -26,7 +26,11 @@ export const test = withStandIn.extend({
   /** A new phone with the edition's `words`. `stop` waits for a text, and saves the screen's pictures. */
   tourist: async ({ freshInstall, signedIn, edition, company, pbx }, use) => {
     const { locale, words, looks } = edition;
-    const phone = await freshInstall({ locale, permissions: ['microphone'], viewport: { width: 400, height: 844 } });
+    const phone = await freshInstall({
+      locale,
+      permissions: ['microphone'],
+      viewport: { width: 400, height: 844 },
+    });
     const { page, context } = phone;
     await reportFontScale(context);
     await phone.open();
