@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/app-text/app-text';
 import { Avatar } from '@/components/ui/avatar/avatar';
@@ -9,7 +9,7 @@ import type { Call } from '@/src/domains/calling/calling.types';
 
 import { useCallWords } from '../hooks/use-call-words.hook';
 import { useIsRoomy } from './call-frame';
-import { callPartyStyles } from './call-party.styles';
+import { callPartyStyles, pulse } from './call-party.styles';
 import { CallStatus } from './call-status';
 
 interface CallPartyProps {
@@ -18,21 +18,13 @@ interface CallPartyProps {
   crowded?: boolean;
 }
 
-const PULSE_MS = 1500;
 const SHORT_NAME_LENGTH = 18;
 /** The same for all three lines, so that the name stays the largest. */
 const MOST_ENLARGED = 1.5;
 
-/** With reduced motion, Reanimated goes straight to the end of the pulse, where it is invisible. */
 function PulsingRing(): ReactNode {
   const styles = useStyles(callPartyStyles);
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(withRepeat(withTiming(1, { duration: PULSE_MS }), -1)), [progress]);
-  const pulse = useAnimatedStyle(() => ({
-    opacity: 0.5 * (1 - progress.get()),
-    transform: [{ scale: 1 + 0.3 * progress.get() }],
-  }));
-  return <Animated.View style={[styles.ring, pulse]} />;
+  return !useReducedMotion() && <Animated.View style={[styles.ring, pulse]} />;
 }
 
 export function CallParty({ call, crowded }: CallPartyProps): ReactNode {
