@@ -5,6 +5,9 @@ import { awaitBackend } from '../shared/await-backend';
 import { selectForeground, selectOnline } from '../shared/surroundings.slice';
 import type { AccountWatcher } from '../shared/watcher.types';
 
+/** A call's first moments belong to its own requests, and to opening the microphone. */
+const CALL_SET_UP_MS = 300;
+
 /** Tells the server that this phone is in use, and whether it is in a call. The chosen state goes by the outbox. */
 export const watchHeartbeat: AccountWatcher = async (scope) => {
   const { identity, getState, keep, onChange, signal } = scope;
@@ -15,6 +18,11 @@ export const watchHeartbeat: AccountWatcher = async (scope) => {
   /** The server may hold this device's on-call mark. */
   let marked = false;
 
+  const beatIn = (delayMs: number): void => {
+    clearTimeout(timer);
+    timer = setTimeout(beat, delayMs);
+  };
+
   const beat = async (): Promise<void> => {
     if (signal.aborted) return;
     waiting = inFlight;
@@ -23,8 +31,7 @@ export const watchHeartbeat: AccountWatcher = async (scope) => {
     // A call that ended in the background owes one more beat, to take its mark away.
     if (!selectOnline(getState()) || !(selectForeground(getState()) || onCall || marked)) return;
 
-    clearTimeout(timer);
-    timer = setTimeout(beat, TIMING.heartbeatMs);
+    beatIn(TIMING.heartbeatMs);
     inFlight = true;
     marked ||= onCall;
     // A lost beat needs no remedy but the next.
@@ -37,6 +44,6 @@ export const watchHeartbeat: AccountWatcher = async (scope) => {
   keep(() => clearTimeout(timer));
   onChange(
     (state) => selectOnline(state) && (selectOnCall(state) ? 'call' : selectForeground(state) || 'hidden'),
-    beat,
+    (use) => (use === 'call' ? beatIn(CALL_SET_UP_MS) : beat()),
   );
 };

@@ -18,7 +18,7 @@ async function start(ports = createFakePorts(), deviceId = 'device-1') {
     async talk() {
       const callId = phone.store.dispatch(placeCall('205'));
       ports.engine.active(callId);
-      await pass(0);
+      await pass(0.3);
       return async () => {
         phone.store.dispatch(hangUp(callId));
         await pass(0);
@@ -49,7 +49,7 @@ test('beats every 30 s while on screen and online, at once on return, and never 
   expect(newBeats()).toEqual([]);
 });
 
-test('a call is told at once, kept alive in the background, and its end is told there too', async () => {
+test('a call is told once it is set up, kept alive in the background, and its end is told there too', async () => {
   const { device, newBeats, talk } = await start();
   const end = await talk();
   expect(newBeats()).toEqual([false, true]);
