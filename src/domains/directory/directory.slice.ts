@@ -24,7 +24,7 @@ export const directorySlice = createSlice({
   initialState,
   reducers: {
     visibilityChanged: {
-      // Every row of a scrolling list sends this, so subscribers hear of it once a frame.
+      // Every row of a scrolling list sends this, and no screen needs to hear of each.
       prepare: prepareAutoBatched<{ colleagueId: string; visible: boolean }>(),
       reducer(state, { payload }: PayloadAction<{ colleagueId: string; visible: boolean }>) {
         const views = (state.onScreen[payload.colleagueId] ?? 0) + (payload.visible ? 1 : -1);

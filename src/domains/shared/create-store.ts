@@ -12,7 +12,7 @@ export const accountForgotten = createAction('accountForgotten');
 const DEVICE_SLICES = ['surroundings', 'alerts', 'preferences', 'permissions'];
 
 /** How long screens may wait to hear of a batched action. A response within 100 ms still feels instant. */
-const SCREENS_WAIT_MS = 100;
+export const SCREENS_WAIT_MS = 100;
 
 /** It sits beneath the batching. */
 const withWatch: StoreEnhancer<Pick<AppStore, 'watch'>> = (create) => (reducer, state) => {

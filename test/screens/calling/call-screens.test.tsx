@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { placeCall } from '@/src/domains/calling/calling.service';
+import { SCREENS_WAIT_MS } from '@/src/domains/shared/create-store';
 
 import { button, happen, showPhone, tap } from './show-phone';
 
@@ -149,7 +150,7 @@ test('the back button closes the keys, then leaves the call running behind the c
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   const back = () => happen(listen.mock.lastCall[1]);
   const phone = await showPhone(() => null);
-  await happen(() => phone.engine.active(phone.dispatch(placeCall('201'))));
+  await happen(() => phone.engine.active(phone.dispatch(placeCall('201'))), SCREENS_WAIT_MS);
   await tap('Keypad');
   expect(await back()).toBe(true);
   expect(button('Mute')).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Inert } from '@/components/ui/inert/inert';
 import { selectCallScreenShown } from '@/src/domains/calling/calling.selectors';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
+import { SCREENS_WAIT_MS } from '@/src/domains/shared/create-store';
 import { CallBar, CallDetailScreen, CallOverlay } from '@/src/features/calls';
 
 import { pass, startPhone } from '../../support/calling-phone';
@@ -21,7 +22,7 @@ export async function happen(action, ms = 0) {
 }
 
 export async function tap(...names) {
-  for (const name of names) await happen(() => void fireEvent.press(button(name)));
+  for (const name of names) await happen(() => void fireEvent.press(button(name)), SCREENS_WAIT_MS);
 }
 
 /** Draws a tab under the call screens, as the shell does. */
