@@ -31,7 +31,7 @@ const onPhone = (platform, folders) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: folders.map((folder) => `<rootDir>/test/${folder}/**/*.test.ts?(x)`),
-  setupFilesAfterEnv: ['<rootDir>/test/support/view-library-mocks.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/screen-test-setup.tsx'],
   transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
 });
 

@@ -20,11 +20,10 @@ jest.mock('@/src/features/onboarding/components/agreement/agreement', () => ({
   },
 }));
 
-const patiently = { timeout: 15_000 };
-const see = (text: string | RegExp) => screen.findByText(text, {}, patiently);
+const see = (text: string | RegExp) => screen.findByText(text);
 const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
 async function press(name: string | RegExp, role = 'button') {
-  const control = (await screen.findAllByRole(role, { name }, patiently)).at(-1);
+  const control = (await screen.findAllByRole(role, { name })).at(-1);
   await act(async () => void fireEvent.press(control));
 }
 
@@ -59,7 +58,7 @@ describe('first run', () => {
       domain: 'pbx.example.com',
       proof: { password: 'typed' },
     });
-    expect(await screen.findByRole('button', { name: 'Continue' }, patiently)).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
     await press('Allow microphone');
     await press('Continue');
     await see('Connected');
@@ -167,7 +166,7 @@ describe('signed in', () => {
   it('fills the keypad from a tel: link, and does not dial', async () => {
     await press('Settings');
     await act(async () => ports.device.openLink('tel:%2B1-202-555-0123'));
-    expect(await screen.findByLabelText('Number', {}, patiently)).toHaveDisplayValue(/^\+1.?202.?555.?0123$/);
+    expect(await screen.findByLabelText('Number')).toHaveDisplayValue(/^\+1.?202.?555.?0123$/);
     expect(ports.engine.dialled).toEqual([]);
   });
 
@@ -221,5 +220,5 @@ it('opens the screen of a notice that started the app', async () => {
     notice: { id: 'n', kind: 'message', peerId: 'peer', senderName: 'Noor Haddad', body: 'Hi' },
   });
   open(await startSignedIn(ports));
-  expect(await screen.findByRole('heading', { name: 'Noor Haddad' }, patiently)).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Noor Haddad' })).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ import { aClient } from '../../support/sample-people';
 import { startSignedIn } from '../../support/start-signed-in';
 import { bruno, happen, press, type } from '../people/open-people';
 
-const see = (text: string | RegExp) => screen.findByText(text, {}, { timeout: 15_000 });
+const see = (text: string | RegExp) => screen.findByText(text);
 const resize = (width: number) =>
   happen(() => Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } }));
 
