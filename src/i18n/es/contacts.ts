@@ -22,7 +22,7 @@ export const contacts: typeof english = {
   clientCount: (count) => counted(count, 'cliente', 'clientes'),
   searchColleagues: 'Buscar colegas',
   searchClients: 'Buscar clientes',
-  searchOrNumber: 'Busca un nombre o escribe un número',
+  searchOrNumber: 'Nombre o número',
   useNumber: 'Usar este número',
   noMatch: 'Sin resultados',
   noMatchHint: 'Revisa cómo está escrito o prueba con parte de un nombre o número.',
