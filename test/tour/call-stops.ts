@@ -1,4 +1,4 @@
-import { callScreen, expectNoCall } from '../support/app/call-steps';
+import { expectNoCall } from '../support/app/call-steps';
 
 async function dial({ field, openTab, press, words }, number: string) {
   await openTab(words.common.tabs.Keypad);
@@ -29,7 +29,7 @@ export async function calls(tourist) {
 
   await press(text.transfer);
   await stop('transfer-picker', 'Chloé');
-  await callScreen(tourist).getByRole('searchbox').fill('(617) 555-0188');
+  await tourist.page.getByRole('dialog', { name: text.screen }).getByRole('searchbox').fill('(617) 555-0188');
   await press(new RegExp(words.contacts.useNumber));
   await stop('transfer-choice', text.transferChoice);
   await press(text.askFirst);
