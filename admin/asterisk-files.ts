@@ -32,6 +32,8 @@ const USUAL_VALUES = {
 /** What would end the line, leave its quotes, or run as a dialplan expression. */
 const UNSAFE = /[\p{Cc}\\"]|\$(?=[{[])/gu;
 
+const CALLER_NAME_BYTES = 79;
+
 const PLACEHOLDER = /\{\{(\w+)\}\}/g;
 
 function asConfigText(name: string, value: string | undefined): string {
@@ -58,10 +60,19 @@ function fill(template: string, values: Values): string {
     .join('\n');
 }
 
+/**
+ * Asterisk would cut a long name itself, even inside a character. A phone that is sent broken UTF-8 closes
+ * its WebSocket (RFC 6455 §8.1), and so never rings.
+ */
+function asCallerName(name: string): string {
+  const { read } = new TextEncoder().encodeInto(name, new Uint8Array(CALLER_NAME_BYTES));
+  return name.slice(0, read).replaceAll('"', "'").replace(UNSAFE, ' ');
+}
+
 function valuesOf({ password, name, ...rest }: AsteriskExtension): Values {
   return {
     ...rest,
-    name: name.replaceAll('"', "'").replace(UNSAFE, ' '),
+    name: asCallerName(name),
     // RFC 2617 §3.2.2.2. The password itself stays out of the files, whatever its characters.
     digest: createHash('md5').update(`${rest.username}:${REALM}:${password}`).digest('hex'),
   };

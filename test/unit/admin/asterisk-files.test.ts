@@ -53,6 +53,16 @@ test('a missing value is named', () => {
   expect(() => render({ values: { domain: undefined } })).toThrow('need a value for domain');
 });
 
+test.each([
+  ['a', 79],
+  ['я', 39],
+  ['ศ', 26],
+  ['𠮷', 19],
+])('a long name of "%s" is cut to the %i whole characters that Asterisk keeps', (letter, kept) => {
+  const files = render({ extensions: [{ ...people[0], name: letter.repeat(kept + 1) }] });
+  expect(files[ENDPOINTS]).toContain(`callerid = "${letter.repeat(kept)}" <`);
+});
+
 test('any name stays text on its own line', () => {
   const usual = render({ extensions: [people[0]] })[ENDPOINTS].split('\n');
   const at = usual.findIndex((line) => line.startsWith('callerid'));
