@@ -62,12 +62,13 @@ async function save(
 
 async function importList(tool: Tool, file: string, options: ImportOptions): Promise<void> {
   const tenant = await chosenTenant(tool, options);
-  await save(tool, tenant, await readExtensionList(file, options.region ?? tenant.company.region), options);
+  const entries = await readExtensionList(file, options.region ?? tenant.company.region, tool.warn);
+  await save(tool, tenant, entries, options);
 }
 
 async function previewList(tool: Tool, file: string, { region, domain }: ImportOptions): Promise<void> {
   const rules = region ? { ...COMPANY_DEFAULTS, region } : (await chosenTenant(tool, { domain })).company;
-  const entries = await readExtensionList(file, rules.region);
+  const entries = await readExtensionList(file, rules.region, tool.warn);
   warnOfEmergencyNumbers(tool, entries, rules);
   const people = entries.map(({ extension, name, email = null, callerIdNumber = null, password }) => ({
     extension,

@@ -16,9 +16,18 @@ const MISLEADING_IN_FREEPBX = ['password', 'callerid'];
 type Field = keyof typeof HEADINGS;
 export type Cells = Partial<Record<Field, string>>;
 
+/** Fields that a list may lack, with the headings to advise for them. */
+const OPTIONAL: [Field, string][] = [
+  ['email', 'email'],
+  ['callerId', 'caller id'],
+  ['password', 'password'],
+];
+
 export interface Header {
   /** A heading that stands twice, so that it is unclear which column to read. */
   repeated: string | null;
+  /** Headings that it lacks, if it also has an unknown one that may have been meant for them. */
+  missed: string[];
   cellsOf(row: string[]): Cells;
   /** Whether a row goes on past the last heading, as it does after a delimiter that lacks its quotes. */
   isOverrunBy(row: string[]): boolean;
@@ -43,8 +52,10 @@ export function readHeader(row: string[]): Header | null {
 
   const width = row.findLastIndex((heading) => heading.trim() !== '') + 1;
   const twice = columns.find(({ key, index }) => keys.lastIndexOf(key) !== index);
+  const hasUnread = row.filter((heading) => heading.trim() !== '').length > columns.length;
   return {
     repeated: twice?.key ?? null,
+    missed: hasUnread ? OPTIONAL.flatMap(([field, heading]) => (has(field) ? [] : heading)) : [],
     cellsOf: (cells) => Object.fromEntries(columns.map(({ field, index }) => [field, cells[index]])),
     isOverrunBy: (cells) => cells.slice(width).some((cell) => cell.trim() !== ''),
   };

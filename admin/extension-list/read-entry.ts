@@ -10,16 +10,22 @@ import type { ExtensionEntry } from '@/functions/src/extensions/import.rules';
 
 import type { Cells } from './columns';
 
-const SCIENTIFIC = /^\+?\d+([.,]\d+)?E\+\d+$/i;
+/** What a spreadsheet makes of digits. Some may be lost by then, so neither is turned back. */
+const NUMBER_FORMS = [
+  { form: 'scientific notation', pattern: /^\+?\d+([.,]\d+)?E\+\d+$/i },
+  { form: 'a decimal number', pattern: /^\+?\d+[.,]00?$/ },
+];
 const emailField = z.email({ pattern: z.regexes.unicodeEmail }).check(
   z.maxLength(LIMITS.emailLength),
   // One address: a setup code must not go to a second one that hides behind a comma.
-  z.regex(/^[^,;<>()]+\.[^,;<>()@.]+$/),
+  z.regex(/^[^,;:<>()]+\.[^,;:<>()@.]+$/),
 );
 const sipUsernameField = z.string().check(z.regex(/^[\w.+@!~*'-]{1,64}$/));
 
-/** Spreadsheets keep leading zeros by writing ="0303". */
-const unwrapped = (cell = ''): string => cell.trim().replace(/^="(.*)"$/, '$1');
+/** Quotes that CSV leaves in a cell: those after a space, and a spreadsheet's ="0303" for leading zeros. */
+function unwrapped(cell = ''): string {
+  return /^\s*[\s=]"(.*)"$/.exec(cell.trimEnd())?.[1]?.replaceAll('""', '"') ?? cell.trim();
+}
 
 export function tidyText(cell?: string): string {
   return stripVTControlCharacters(unwrapped(cell))
@@ -54,12 +60,11 @@ export function readEntry(cells: Cells, region: string): { entry: ExtensionEntry
     fault: string,
     required = false,
   ): string | null {
-    const value = text && !SCIENTIFIC.test(text) ? parse(text) : null;
+    const damaged = NUMBER_FORMS.find(({ pattern }) => pattern.test(text));
+    const value = text && !damaged ? parse(text) : null;
     if (value) return value;
-    if (SCIENTIFIC.test(text)) {
-      causes.push(
-        `a spreadsheet turned the ${label} into scientific notation (format it as text and retype it)`,
-      );
+    if (damaged) {
+      causes.push(`a spreadsheet turned the ${label} into ${damaged.form} (format it as text and retype it)`);
     } else if (text || required) causes.push(`the ${label} ${text ? fault : 'is missing'}`);
     return null;
   }

@@ -17,6 +17,8 @@ const HEADER_WITHIN = { rows: 50, characters: 64 * 1024 };
 const LONGEST_ROW_KB = 256;
 const COMMENT = /^#(?!\d)/;
 
+type Warn = (text: string) => void;
+
 const refusal = (message: string): Failure => new Failure('invalid_request', message);
 
 function findDelimiter(text: string): string {
@@ -53,10 +55,11 @@ function eachRow(text: string, visit: (cells: string[], line: number, damage: st
 }
 
 /** Gives every entry, or throws one `Failure` that names every bad row by line and cause. */
-export function parseExtensionList(text: string, region: string): ExtensionEntry[] {
+export function parseExtensionList(text: string, region: string, warn?: Warn): ExtensionEntry[] {
   const entries: ExtensionEntry[] = [];
   const faults: string[] = [];
   const firstLines = new Map<string, number>();
+  const missed = new Set<string>();
   let header: Header | null = null;
 
   function keep<Row>(rows: Row[], row: Row): void {
@@ -74,6 +77,7 @@ export function parseExtensionList(text: string, region: string): ExtensionEntry
     // Lists that were pasted together bring their header again.
     const nextHeader = result && 'entry' in result ? null : readHeader(cells);
     if (nextHeader?.repeated) fault(`there are two columns named "${nextHeader.repeated}"`);
+    for (const heading of nextHeader?.missed ?? []) missed.add(`"${heading}"`);
     header = nextHeader ?? header;
     if (nextHeader || !result) return;
 
@@ -91,6 +95,8 @@ export function parseExtensionList(text: string, region: string): ExtensionEntry
 
   if (faults.length > 0) throw refusal([...faults, 'Nothing was written.'].join('\n'));
   if (entries.length === 0) throw refusal('The list has a header but no extensions.');
+  if (missed.size > 0)
+    warn?.(`No column was read for ${[...missed].join(', ')}. If the list has one, give it that heading.`);
   return entries;
 }
 
@@ -102,7 +108,11 @@ function decode(bytes: Buffer): string {
   }
 }
 
-export async function readExtensionList(file: string, region: string): Promise<ExtensionEntry[]> {
+export async function readExtensionList(
+  file: string,
+  region: string,
+  warn?: Warn,
+): Promise<ExtensionEntry[]> {
   const bytes = await buffer(createReadStream(file, { end: LIMITS.extensionListBytes })).catch(
     (error: Error) => {
       throw new Failure('not_found', `${file} cannot be read (${error.message}).`);
@@ -111,5 +121,5 @@ export async function readExtensionList(file: string, region: string): Promise<E
   if (bytes.length > LIMITS.extensionListBytes) {
     throw new Failure('limit_reached', `A list can be at most ${LIMITS.extensionListBytes / 2 ** 20} MB.`);
   }
-  return parseExtensionList(decode(bytes), region);
+  return parseExtensionList(decode(bytes), region, warn);
 }

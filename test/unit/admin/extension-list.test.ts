@@ -90,6 +90,25 @@ test('lists that people edit and paste together are read', () => {
   ]);
 });
 
+test('quotes after a space are no part of the cell', () => {
+  expect(parse('extension, name, password', '21, "Ana Ruiz" , "a""b"')).toMatchObject([
+    { name: 'Ana Ruiz', password: 'a"b' },
+  ]);
+});
+
+test('a field with no column is warned of, where an unknown heading may have been meant for it', async () => {
+  const file = path.join(mkdtempSync(path.join(tmpdir(), 'longcord-list-')), 'list.csv');
+  const warningsFor = async (header) => {
+    writeFileSync(file, `${header}\n21,Ana`);
+    return (await adminWithoutProject('extensions', 'import', file, '--region', 'US', '--dry-run')).stderr;
+  };
+  expect(await warningsFor('Ext,Name,E-mail,Direct line,Password (SIP)')).toMatch(
+    /^Warning: No column was read for "caller id", "password"\./,
+  );
+  expect(await warningsFor('Ext,Name,,')).toBe('');
+  rmSync(path.dirname(file), { recursive: true });
+});
+
 test('every bad row is named by its line and cause, and no cell is quoted', () => {
   const secret = randomUUID();
   const refusal = refusalOf(
@@ -132,6 +151,9 @@ test.each([
   [[''], /needs a header row/],
   [['21,Ana'], /needs a header row/],
   [['extension,name'], /no extensions/],
+  [['extension,name', '201.0,Ana'], /turned the extension into a decimal number/],
+  [['extension,name,caller id', '21,Ana,+4930123456.0'], /turned the caller ID into a decimal number/],
+  [['extension,name,email', '21,Ana,mailto:ana@example.com'], /the e-mail is not one/],
   [['extension,name,pass\x1b]word,Password', '21,Ana,a,b'], /Line 1: there are two columns named "password"/],
   [['extension,name', `21,${'a '.repeat(200_000)}`], /Line 2: it is longer than 256 KB/],
   [['extension,name', ...Array(LIMITS.extensionListRows + 1).fill('21,Ana')], /at most 20000 rows/],
