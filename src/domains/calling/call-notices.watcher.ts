@@ -15,6 +15,9 @@ import type { Call } from './calling.types';
 /** Made from the call's reference, so it is the same when the call is offered again to a restarted app. */
 const noticeIdOf = (call: Call): string => `incoming-${call.recordId}`;
 
+const without = (calls: Call[], others: Call[]): Call[] =>
+  calls.filter((call) => !others.some(({ id }) => id === call.id));
+
 const selectRingingOffScreen = createSelector([selectLiveCalls, selectForeground], (calls, foreground) =>
   calls.filter((call) => !call.taken && !foreground),
 );
@@ -25,12 +28,10 @@ const selectAwakeFor: Selector<'line' | 'call' | null> = (state) => {
 };
 
 export const watchCallNotices: AccountWatcher = ({ ports: { push, device }, getState, keep, onChange }) => {
-  const missingFrom = (calls: Call[]) => (call: Call) => !calls.some(({ id }) => id === call.id);
-
   onChange(selectCallScreenShown, (shown) => device.showOverLockScreen(shown));
   onChange(selectRingingOffScreen, (ringing, before = []) => {
-    for (const call of before.filter(missingFrom(ringing))) void push.dismiss(noticeIdOf(call));
-    for (const call of ringing.filter(missingFrom(before))) {
+    for (const call of without(before, ringing)) void push.dismiss(noticeIdOf(call));
+    for (const call of without(ringing, before)) {
       const caller = selectCallerLabel(getState(), call.peer);
       void push.show({ id: noticeIdOf(call), kind: 'incoming_call', callId: call.id, caller });
     }

@@ -78,9 +78,9 @@ type SessionClass = new (ua: UA) => RTCSession;
 /** JsSIP repeats a re-INVITE after a 491 with its old CSeq and offer. Under this number it leaves that to us. */
 const DISGUISED_491 = 499;
 
-const inside = (session: RTCSession) => session as unknown as SessionInside;
-const insideAgent = (ua: UA) => ua as unknown as AgentInside;
-const awaitsAck = (session: RTCSession) => session.status === session.C.STATUS_WAITING_FOR_ACK;
+const inside = (session: RTCSession): SessionInside => session as unknown as SessionInside;
+const insideAgent = (ua: UA): AgentInside => ua as unknown as AgentInside;
+const awaitsAck = (session: RTCSession): boolean => session.status === session.C.STATUS_WAITING_FOR_ACK;
 
 export function mendAgent(ua: UA): void {
   insideAgent(ua).on('newTransaction', ({ transaction }) => {
@@ -147,7 +147,7 @@ export function mendSession(session: RTCSession, hooks: SessionHooks): void {
 }
 
 /** JsSIP sees only SDP text, so a peer connection can be made before its call and changed during it. */
-function leaveMediaToUs(inner: SessionInside, hooks: SessionHooks) {
+function leaveMediaToUs(inner: SessionInside, hooks: SessionHooks): void {
   inner._createRTCConnection = () => undefined;
   inner._createLocalDescription = hooks.describeLocal;
   inner._connection = {
@@ -158,7 +158,7 @@ function leaveMediaToUs(inner: SessionInside, hooks: SessionHooks) {
 }
 
 /** RFC 5407 §3.1.2, RFC 3261 §13.2.2.4: a 200 that crosses our CANCEL, or a second fork's, gets ACK and BYE. */
-function endUnwantedAnswers(session: RTCSession) {
+function endUnwantedAnswers(session: RTCSession): void {
   const inner = inside(session);
   const receive = inner._receiveInviteResponse.bind(inner);
   inner._receiveInviteResponse = (response) => {
@@ -171,7 +171,7 @@ function endUnwantedAnswers(session: RTCSession) {
 }
 
 /** JsSIP applies an offer that crosses ours (RFC 3261 §14.2), and forbids what overtakes an ACK (RFC 5407 §3.1.4). */
-function orderRequests(session: RTCSession, hooks: SessionHooks) {
+function orderRequests(session: RTCSession, hooks: SessionHooks): void {
   const inner = inside(session);
   const receive = inner.receiveRequest.bind(inner);
   const early: Request[] = [];
@@ -193,7 +193,7 @@ export function sendInDialog(
   onEachSuccess?: (response: IncomingResponse) => void,
 ): Promise<Reply> {
   return new Promise((resolve) => {
-    const settle = (response: IncomingResponse | null = null) => {
+    const settle = (response: IncomingResponse | null = null): void => {
       const status = response?.status_code ?? STATUS.none;
       if (response && isSuccess(status)) onEachSuccess?.(response);
       resolve({ status: status === DISGUISED_491 ? STATUS.requestPending : status, response });

@@ -1,6 +1,6 @@
 import type { LineStatus } from '@/contracts/line';
 import type { CallEngine, CallEvent, LineEvent, Registration } from '@/src/ports/call-engine.port';
-import type { Listener } from '@/src/ports/subscription';
+import type { Listener, Unsubscribe } from '@/src/ports/subscription';
 
 import type { Call } from './call/call';
 import { IncomingCall } from './call/incoming-call';
@@ -35,12 +35,12 @@ export function createSipEngine({
   let status: LineStatus = 'off';
   let deskPhones: readonly string[] = [];
 
-  function emit(event: CallEvent) {
+  function emit(event: CallEvent): void {
     if (event.type === 'ended' || event.type === 'failed') calls.delete(event.callId);
     [...callListeners].forEach((listener) => listener(event));
   }
 
-  function emitLine(event: LineEvent) {
+  function emitLine(event: LineEvent): void {
     if (event.type === 'status') {
       if (event.status === status) return;
       status = event.status;
@@ -48,7 +48,7 @@ export function createSipEngine({
     [...lineListeners].forEach((listener) => listener(event));
   }
 
-  function openLine(registration: Registration) {
+  function openLine(registration: Registration): Line {
     const opened: Line = new Line(registration, {
       openSocket,
       hasCalls: () => calls.size > 0,
@@ -74,7 +74,7 @@ export function createSipEngine({
     return opened;
   }
 
-  async function closeLine() {
+  async function closeLine(): Promise<void> {
     const closing = line;
     line = null;
     calls.forEach((call) => call.hangup());
@@ -133,11 +133,11 @@ export function createSipEngine({
   };
 }
 
-function isSamePhone(one: Registration, other: Registration) {
+function isSamePhone(one: Registration, other: Registration): boolean {
   return one.domain === other.domain && one.extension === other.extension && one.deviceId === other.deviceId;
 }
 
-function subscribe<Value>(listeners: Set<Listener<Value>>, listener: Listener<Value>) {
+function subscribe<Value>(listeners: Set<Listener<Value>>, listener: Listener<Value>): Unsubscribe {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }

@@ -139,7 +139,7 @@ export abstract class Call implements CallCore {
     this.switchTo(new Leg(this.life.child(), this.line, media));
   }
 
-  private listen() {
+  private listen(): void {
     this.leg.listener = {
       ringing: () => this.ringing?.(),
       answered: () => this.answered(),
@@ -154,7 +154,7 @@ export abstract class Call implements CallCore {
     };
   }
 
-  private answered() {
+  private answered(): void {
     const isNews = !this.isAnswered;
     this.isAnswered = true;
     if (isNews) this.tell({ type: 'active' });
@@ -163,7 +163,7 @@ export abstract class Call implements CallCore {
   }
 
   /** RFC 3891 §3: someone takes the far end's place, with no ringing. */
-  private async acceptReplacement(invitation: Invitation) {
+  private async acceptReplacement(invitation: Invitation): Promise<void> {
     const leg = this.beginSuccessor(this.supply.create());
     leg.receive(invitation);
     await leg.answer();
@@ -171,22 +171,25 @@ export abstract class Call implements CallCore {
     if (leg === this.leg) this.identify(readCaller(invitation.request));
   }
 
-  private beginSuccessor(media: MediaPath) {
+  private beginSuccessor(media: MediaPath): Leg {
     this.successor?.life.end();
     this.successor = new Leg(this.life.child(), this.line, media);
     media.setAudio(this.microphone, !this.hold.isOn);
     return this.successor;
   }
 
-  private settleSuccessor(leg: Leg) {
+  private settleSuccessor(leg: Leg): void {
     if (this.successor !== leg) return;
     this.successor = null;
-    if (leg.life.ended) return this.leg.endReason && this.finish(this.leg.endReason);
+    if (leg.life.ended) {
+      if (this.leg.endReason) this.finish(this.leg.endReason);
+      return;
+    }
     this.switchTo(leg);
     this.answered();
   }
 
-  private switchTo(leg: Leg) {
+  private switchTo(leg: Leg): void {
     this.leg.life.end();
     this.leg = leg;
     this.listen();

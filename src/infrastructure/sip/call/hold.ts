@@ -34,7 +34,7 @@ export class Hold {
     void this.ask();
   }
 
-  private async ask() {
+  private async ask(): Promise<void> {
     const { call, wanted, agreed } = this;
     // A new leg is held in a second step: Asterisk stops the music when it replaces one.
     const isSettled = wanted === agreed && wanted === call.leg.negotiation.holding;

@@ -52,7 +52,7 @@ export class IncomingCall extends Call {
     if (await life.during(this.hasCallerLeft())) this.finish('caller_hung_up');
   }
 
-  private async hasCallerLeft() {
+  private async hasCallerLeft(): Promise<boolean> {
     const { session } = this.invitation;
     // RFC 3311 §5.1. It also tells the phone system which socket now reaches us.
     const { status } = await sendInDialog(session, 'UPDATE', {
@@ -64,7 +64,7 @@ export class IncomingCall extends Call {
     return !(await Promise.race([asked, this.life.wait(ANSWER_WITHIN_MS)])) && !this.isTaken;
   }
 
-  private gatherAhead() {
+  private gatherAhead(): void {
     const { body } = this.invitation.request;
     // RFC 3261 §13.2.1: an INVITE with no offer gets ours in the 200.
     if (body) this.media.prepareAnswer(body);

@@ -1,4 +1,4 @@
-import { sendInDialog } from '../jssip-internals';
+import { type Reply, sendInDialog } from '../jssip-internals';
 import type { CallCore } from './call.types';
 
 export const KEY_HEADERS = ['Content-Type: application/dtmf-relay'];
@@ -30,7 +30,7 @@ export class Keys {
     this.isSending = false;
   }
 
-  private send(key: string) {
+  private send(key: string): Promise<Reply> | null {
     const { session } = this.call.leg;
     const body = `Signal=${key}\r\nDuration=${TONE_MS}\r\n`;
     return session && sendInDialog(session, 'INFO', { extraHeaders: KEY_HEADERS, body });

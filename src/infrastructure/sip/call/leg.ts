@@ -96,7 +96,7 @@ export class Leg {
     this.listener?.ended(reason);
   }
 
-  private invite(number: string, extraHeaders: string[], sessionTimersExpires: number) {
+  private invite(number: string, extraHeaders: string[], sessionTimersExpires: number): Promise<Reply> {
     return new Promise<Reply>((resolve) => {
       const session = this.line.newSession();
       this.attach(session);
@@ -113,7 +113,7 @@ export class Leg {
     });
   }
 
-  private attach(session: RTCSession) {
+  private attach(session: RTCSession): void {
     const { negotiation } = this;
     this.session = session;
     mendSession(session, {
@@ -124,7 +124,7 @@ export class Leg {
       referred: (refer, reply) => this.listener?.referred(refer, reply),
     });
 
-    const identify = ({ request }: { request: IncomingRequest }) => {
+    const identify = ({ request }: { request: IncomingRequest }): void => {
       const peer = readAssertedParty(request);
       if (peer) this.listener?.identified(peer);
     };
@@ -140,7 +140,7 @@ export class Leg {
     session.on('ended', (event) => this.end(reasonOfEnd(session, event)));
   }
 
-  private terminate() {
+  private terminate(): void {
     const { session } = this;
     const declines = session?.direction === 'incoming' && !session.start_time;
     // RFC 3261 §21.4.24: unlike 603, a 486 lets the user's other phones ring on.

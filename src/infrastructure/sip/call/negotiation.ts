@@ -78,13 +78,13 @@ export class Negotiation {
   }
 
   /** A failure ends the leg, and with it whatever awaits the result. */
-  private orFail<Value>(work: Promise<Value>, reason: EndReason) {
+  private orFail<Value>(work: Promise<Value>, reason: EndReason): Promise<Value> {
     work.catch(() => this.fail(reason));
     return this.life.during(work);
   }
 }
 
-function retryDelayMs(session: RTCSession, { status, response }: Reply) {
+function retryDelayMs(session: RTCSession, { status, response }: Reply): number | null {
   // RFC 3261 §14.1: when offers cross, the side that placed the call waits longer.
   if (status === STATUS.requestPending) {
     return session.direction === 'outgoing' ? 2100 + Math.random() * 1900 : Math.random() * 2000;

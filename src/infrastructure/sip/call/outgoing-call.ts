@@ -64,7 +64,7 @@ export class OutgoingCall extends Call {
     this.tell({ type: 'ringing', earlyAudio: true });
   }
 
-  private dial() {
+  private dial(): void {
     const { number, callerIdNumber } = this.request;
     this.applyAudio();
     void this.leg.dial(number, callerIdHeaders(callerIdNumber, this.line.registration.domain));

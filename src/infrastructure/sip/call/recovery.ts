@@ -35,19 +35,19 @@ export class Recovery {
     if (this.isUnderWay && !this.call.line.link.isUp) this.setDeadline();
   }
 
-  private begin() {
+  private begin(): void {
     if (this.isUnderWay) return;
     this.setDeadline();
     this.hold.pause();
     this.call.tell({ type: 'reconnecting', reconnecting: true });
   }
 
-  private setDeadline() {
+  private setDeadline(): void {
     this.stopDeadline?.();
     this.stopDeadline = this.call.life.after(TIMING.callRecoveryMs, () => this.call.finish('network_lost'));
   }
 
-  private async run() {
+  private async run(): Promise<void> {
     const attempt = (this.attempt = this.call.life.child());
     if (attempt.ended) return;
     await attempt.during(this.restore(attempt));

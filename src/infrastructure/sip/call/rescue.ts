@@ -60,21 +60,21 @@ export async function rescue(call: CallCore, life: Lifetime): Promise<void> {
 }
 
 /** Never by an ICE restart: with Asterisk, Chromium keeps the old credentials and falls silent 6 s later. */
-async function renewMedia(call: CallCore, life: Lifetime) {
+async function renewMedia(call: CallCore, life: Lifetime): Promise<boolean> {
   if (await replaceDialog(call, life)) return true;
   const status = await call.leg.reinvite(life, await gatherAfresh(call, life));
   call.applyAudio();
   return isSuccess(status);
 }
 
-async function isReceiving({ media }: CallCore, life: Lifetime) {
+async function isReceiving({ media }: CallCore, life: Lifetime): Promise<boolean> {
   const before = await media.read();
   await life.wait(LISTEN_MS);
   const after = await life.during(media.read());
   return after.receivedPackets > before.receivedPackets && media.state === 'connected';
 }
 
-async function connects({ media }: CallCore, life: Lifetime) {
+async function connects({ media }: CallCore, life: Lifetime): Promise<boolean> {
   for (let waited = 0; waited < CONNECT_WITHIN_MS; waited += CONNECT_POLL_MS) {
     if (media.state === 'connected') return true;
     await life.wait(CONNECT_POLL_MS);

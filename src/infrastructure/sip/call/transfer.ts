@@ -14,12 +14,12 @@ const DESERTION_SHOWS_WITHIN_MS = 12 * SECOND_MS;
 /** RFC 5589 §6: blind, to a number. §7: attended, to the far end of another call. */
 export async function transfer(call: CallCore, target: string | CallCore | undefined): Promise<void> {
   if (!call.isAnswered || call.isTransferring) return;
-  const refuse = (reason: EndReason) => call.tell({ type: 'transferFailed', reason });
+  const refuse = (reason: EndReason): void => call.tell({ type: 'transferFailed', reason });
   const address = target && referAddress(call, target);
   if (!target || !address) return refuse(typeof target === 'string' ? 'unknown_number' : 'unavailable');
 
   const involved = typeof target === 'string' ? [call] : [call, target];
-  const mark = (isTransferring: boolean) =>
+  const mark = (isTransferring: boolean): void =>
     involved.forEach((each) => (each.isTransferring = isTransferring));
   const waiting = call.life.child();
   mark(true);
@@ -51,7 +51,7 @@ export async function transfer(call: CallCore, target: string | CallCore | undef
   refuse(reasonOfStatus(status));
 }
 
-function referAddress(call: CallCore, target: string | CallCore) {
+function referAddress(call: CallCore, target: string | CallCore): string | null {
   const { domain, extension } = call.line.registration;
   if (typeof target === 'string') return isDiallable(target) ? addressOf(target, domain) : null;
   const dialog = target !== call && target.isAnswered && target.leg.session && dialogName(target.leg.session);
@@ -72,7 +72,7 @@ export async function followTransfer(
     return reply(STATUS.forbidden);
   }
 
-  const report = (status: number, phrase: string, state: string) =>
+  const report = (status: number, phrase: string, state: string): void =>
     void sendInDialog(session, 'NOTIFY', {
       extraHeaders: [
         `Contact: ${session.contact}`,

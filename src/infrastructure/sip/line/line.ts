@@ -88,7 +88,7 @@ export class Line {
   }
 
   watchDeskPhones(extensions: readonly string[]): void {
-    const topicOf = (extension: string) =>
+    const topicOf = (extension: string): Topic =>
       this.deskPhones.get(extension) ?? deskPhoneTopic(extension, this.registration.domain, this.owner.emit);
     this.deskPhones = new Map(extensions.filter(isDiallable).map((each) => [each, topicOf(each)]));
     this.subscribed?.subscriptions.set([this.voicemail, ...this.deskPhones.values()]);
@@ -100,7 +100,7 @@ export class Line {
   }
 
   /** In a browser JsSIP is a download of its own, which can fail like any other. */
-  private start(failures: number) {
+  private start(failures: number): void {
     this.life.during(loadUserAgent(this.registration, (message) => this.send(message))).then(
       (agent) => this.use(agent),
       () => {
@@ -110,7 +110,7 @@ export class Line {
     );
   }
 
-  private use(agent: UserAgent) {
+  private use(agent: UserAgent): void {
     const { ua } = (this.agent = agent);
     this.life.keep(() => ua.stop());
     agent.setLogin(this.registration);
@@ -130,18 +130,18 @@ export class Line {
     this.link.connect();
   }
 
-  private send(message: string) {
+  private send(message: string): void {
     // A kept request must not overtake the ones that wait before it.
     if (!this.unanswered.keep(message) || this.link.isUp) this.link.send(message);
   }
 
-  private socketConfirmed() {
+  private socketConfirmed(): void {
     this.link.confirm();
     [...lastInviteResponses(this.agent.ua), ...this.unanswered.all()].forEach((each) => this.link.send(each));
     this.owner.linkChanged(true);
   }
 
-  private socketLost() {
+  private socketLost(): void {
     this.unsubscribe();
     forgetSocket(this.agent.ua);
     this.registrar?.socketLost();
@@ -149,7 +149,7 @@ export class Line {
     if (!this.registrar?.isRefused) this.report('retrying');
   }
 
-  private subscribe() {
+  private subscribe(): void {
     if (this.subscribed) return;
     const life = this.life.child();
     this.subscribed = {
@@ -159,12 +159,12 @@ export class Line {
     this.watchDeskPhones([...this.deskPhones.keys()]);
   }
 
-  private unsubscribe() {
+  private unsubscribe(): void {
     this.subscribed?.life.end();
     this.subscribed = undefined;
   }
 
-  private report(status: LineStatus) {
+  private report(status: LineStatus): void {
     this.owner.emit({ type: 'status', status });
   }
 }

@@ -54,7 +54,7 @@ export class Link {
     if (!this.owner.isWanted()) return;
     const attempt = (this.next = this.life.child());
     this.lastAttemptAt = Date.now();
-    const fail = () => {
+    const fail = (): void => {
       attempt.end();
       if (!this.current) this.retry();
     };
@@ -106,7 +106,7 @@ export class Link {
     });
   }
 
-  private adopt(socket: WebSocket) {
+  private adopt(socket: WebSocket): void {
     if (this.current) this.drop();
     const life = this.life.child();
     const current = { socket, life, confirmed: false };
@@ -126,13 +126,13 @@ export class Link {
     this.owner.opened();
   }
 
-  private drop() {
+  private drop(): void {
     this.current?.life.end();
     this.current = null;
     this.owner.failed();
   }
 
-  private retry() {
+  private retry(): void {
     this.drop();
     const failures = this.failures++;
     // Someone who is on a call cannot wait out a long pause.
@@ -144,7 +144,7 @@ export class Link {
   }
 }
 
-function discard(socket: WebSocket) {
+function discard(socket: WebSocket): void {
   socket.onclose = socket.onmessage = null;
   // React Native on Android cannot close a socket that is still opening.
   socket.onopen = () => socket.close();

@@ -65,7 +65,7 @@ export class Registrar {
     });
   }
 
-  private failed(response: IncomingResponse | null) {
+  private failed(response: IncomingResponse | null): void {
     const status = response?.status_code ?? STATUS.none;
     if (isChallenge(status) || status === STATUS.forbidden) this.wrongPasswords++;
     const delayMs = readRetryAfterMs(response) + backoffMs(this.failures++);

@@ -46,13 +46,13 @@ export class Subscriptions {
   }
 
   /** One at a time, or an outdated password would be tried once for each row on screen. */
-  private beginNext() {
+  private beginNext(): void {
     const topic = this.wanted.find((wanted) => !this.begun.has(wanted));
     if (!topic || this.awaited || this.life.ended) return;
 
     const subscriber = this.ua.subscribe(topic.address, topic.event, topic.accept, { expires: EXPIRES_SEC });
-    const isCurrent = () => this.begun.get(topic) === subscriber;
-    const proceed = () => {
+    const isCurrent = (): boolean => this.begun.get(topic) === subscriber;
+    const proceed = (): void => {
       this.awaited = null;
       this.beginNext();
     };

@@ -21,7 +21,7 @@ export function voicemailTopic(extension: string, domain: string, emit: Listener
 /** RFC 4235. */
 export function deskPhoneTopic(extension: string, domain: string, emit: Listener<LineEvent>): Topic {
   let calls = new Set<string>();
-  const update = (next: Set<string>) => {
+  const update = (next: Set<string>): void => {
     const onCall = next.size > 0;
     const changed = onCall !== calls.size > 0;
     calls = next;

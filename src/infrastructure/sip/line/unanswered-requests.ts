@@ -3,7 +3,7 @@ const MOST_KEPT = 64;
 const WORTH_REPEATING = /^(BYE|CANCEL|INFO|NOTIFY|REFER) /;
 
 /** RFC 3261 §17.1.3: a response belongs to the request with its branch and method. */
-function transactionOf(message: string) {
+function transactionOf(message: string): string {
   return `${/;branch=([^\s;,]+)/i.exec(message)?.[1]} ${/^CSeq *: *\d+ +(\w+)/im.exec(message)?.[1]}`;
 }
 

@@ -10,8 +10,8 @@ const EVERY_KIND_WITHIN_MS = 350;
 const ANY_KIND_WITHIN_MS = 3000;
 
 /** RFC 8445 §5.1.1. */
-function expectedKinds(servers: IceServers) {
-  const has = (scheme: RegExp) => servers.some(({ urls }) => urls.some((url) => scheme.test(url)));
+function expectedKinds(servers: IceServers): string[] {
+  const has = (scheme: RegExp): boolean => servers.some(({ urls }) => urls.some((url) => scheme.test(url)));
   return ['host', ...(has(/^stuns?:/i) ? ['srflx'] : []), ...(has(/^turns?:/i) ? ['relay'] : [])];
 }
 
@@ -29,17 +29,19 @@ export function gatheredDescription(
   return new Promise((resolve) => {
     const waiting = life.child();
     let kinds = expectedKinds(servers);
-    const check = () => {
+    const check = (): void => {
       const sdp = connection.localDescription?.sdp ?? '';
       const isComplete = connection.iceGatheringState === 'complete';
       if (!isComplete && !kinds.every((kind) => hasCandidate(sdp, kind))) return;
       waiting.end();
       resolve(sdp);
     };
-    const settleFor = (fewer: string[]) => () => {
-      kinds = fewer;
-      check();
-    };
+    const settleFor =
+      (fewer: string[]): (() => void) =>
+      () => {
+        kinds = fewer;
+        check();
+      };
     connection.addEventListener('icecandidate', check);
     waiting.keep(() => connection.removeEventListener('icecandidate', check));
     waiting.after(Math.max(startedAt + EVERY_KIND_WITHIN_MS - Date.now(), 0), settleFor(['']));

@@ -67,7 +67,7 @@ export class MediaPath {
       return this.gathered();
     }
     this.triedOffer = null;
-    const apply = () => this.inTurn(() => this.setLocal('answer'));
+    const apply = (): Promise<void> => this.inTurn(() => this.setLocal('answer'));
     if (!triedOffer) return apply().then(() => this.gathered());
     // First, because a candidate that comes while one description replaces another is in neither.
     const trial = await this.gathered();
@@ -106,7 +106,7 @@ export class MediaPath {
     this.life.end();
   }
 
-  private get connection() {
+  private get connection(): RTCPeerConnection {
     if (this.made) return this.made;
     const connection = this.webRtc.createConnection({
       // react-native-webrtc rewrites these objects, and the store's are frozen.
@@ -118,13 +118,13 @@ export class MediaPath {
   }
 
   /** Descriptions are applied in order: a 200 can arrive while its 183 is still being applied. */
-  private inTurn(step: () => Promise<void>) {
+  private inTurn(step: () => Promise<void>): Promise<void> {
     const turn = this.lastTurn.then(step);
     this.lastTurn = turn.catch(() => undefined);
     return turn;
   }
 
-  private async setRemote(type: SdpType, sdp: string, direction: RTCRtpTransceiverDirection) {
+  private async setRemote(type: SdpType, sdp: string, direction: RTCRtpTransceiverDirection): Promise<void> {
     const { connection } = this;
     await connection.setRemoteDescription({ type, sdp });
     const all = connection.getTransceivers();
@@ -135,14 +135,14 @@ export class MediaPath {
     this.setAudio(this.microphone, this.audible);
   }
 
-  private async setLocal(type: SdpType) {
+  private async setLocal(type: SdpType): Promise<void> {
     const { connection } = this;
     await connection.setLocalDescription(
       await (type === 'offer' ? connection.createOffer() : connection.createAnswer()),
     );
   }
 
-  private gathered() {
+  private gathered(): Promise<string> {
     return gatheredDescription(this.life, this.connection, this.iceServers, this.madeAt);
   }
 }

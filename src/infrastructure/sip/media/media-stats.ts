@@ -22,10 +22,10 @@ type Entry = RTCStats & Partial<RTCInboundRtpStreamStats & RTCTransportStats & R
 export function summarize(report: RTCStatsReport): MediaStats {
   const entries: Entry[] = [];
   report.forEach((entry: Entry) => entries.push(entry));
-  const ofType = (type: RTCStatsType) => entries.filter((entry) => entry.type === type);
+  const ofType = (type: RTCStatsType): Entry[] => entries.filter((entry) => entry.type === type);
   // A phone system may change its source mid-call, and each source has an entry.
   const inbound = ofType('inbound-rtp');
-  const total = (of: Entry[], field: 'totalAudioEnergy' | 'packetsReceived' | 'packetsLost') =>
+  const total = (of: Entry[], field: 'totalAudioEnergy' | 'packetsReceived' | 'packetsLost'): number =>
     of.reduce((sum, entry) => sum + (entry[field] ?? 0), 0);
   const pairId = ofType('transport')[0]?.selectedCandidatePairId;
 

@@ -50,7 +50,7 @@ export class MediaSupply {
     this.take().close();
   }
 
-  private gather() {
+  private gather(): MediaPath {
     const path = this.create();
     path.prepareOffer();
     return path;
