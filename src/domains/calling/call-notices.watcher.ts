@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { TIMING } from '@/contracts/limits';
-import type { NoticeResponse } from '@/src/ports/push-gateway.port';
+import { SECOND_MS, TIMING } from '@/contracts/limits';
+import type { NoticeResponse, PushGateway } from '@/src/ports/push-gateway.port';
 
 import { selectCallerLabel } from '../history/history.selectors';
 import { noticeResponded } from '../shared/openings.slice';
 import type { Selector } from '../shared/store.types';
 import { selectForeground } from '../shared/surroundings.slice';
-import type { AccountWatcher } from '../shared/watcher.types';
+import type { AccountWatcher, Scope } from '../shared/watcher.types';
 import { selectCallScreenShown, selectLiveCalls, selectOnCall } from './calling.selectors';
 import { hangUp, takeCall } from './calling.service';
 import type { Call } from './calling.types';
@@ -27,7 +27,28 @@ const selectAwakeFor: Selector<'line' | 'call' | null> = (state) => {
   return ['off', 'refused', 'insecure'].includes(state.line.status) ? null : 'line';
 };
 
-export const watchCallNotices: AccountWatcher = ({ ports: { push, device }, getState, keep, onChange }) => {
+/** Longer than a call's last tone, after which a timer gives the phone's audio back. */
+const CLOSING_MS = 3 * SECOND_MS;
+
+/** Off screen, Android runs timers only while the app is kept awake, and a call that has just ended needs them. */
+function stayAwake({ ports: { push }, getState, keep, onChange }: Scope): void {
+  let closing: ReturnType<typeof setTimeout> | undefined;
+  const keepAwake: PushGateway['keepAwake'] = (purpose) => {
+    clearTimeout(closing);
+    return push.keepAwake(purpose);
+  };
+
+  onChange(selectAwakeFor, (purpose) => {
+    if (!purpose && getState().calling.outcome) closing = setTimeout(() => void keepAwake(null), CLOSING_MS);
+    else void keepAwake(purpose);
+  });
+  keep(() => void keepAwake(null));
+}
+
+export const watchCallNotices: AccountWatcher = (scope) => {
+  const { getState, keep, onChange } = scope;
+  const { push, device } = scope.ports;
+
   onChange(selectCallScreenShown, (shown) => device.showOverLockScreen(shown));
   onChange(selectRingingOffScreen, (ringing, before = []) => {
     for (const call of without(before, ringing)) void push.dismiss(noticeIdOf(call));
@@ -36,11 +57,8 @@ export const watchCallNotices: AccountWatcher = ({ ports: { push, device }, getS
       void push.show({ id: noticeIdOf(call), kind: 'incoming_call', callId: call.id, caller });
     }
   });
-  onChange(selectAwakeFor, (purpose) => void push.keepAwake(purpose));
-  keep(() => {
-    device.showOverLockScreen(false);
-    void push.keepAwake(null);
-  });
+  keep(() => device.showOverLockScreen(false));
+  stayAwake(scope);
 };
 
 const REFUSAL_NOTICE = { id: 'line-refused', kind: 'line_refused' } as const;

@@ -80,10 +80,32 @@ describe('the line', () => {
     expect([phone.line(), phone.push.awakeFor]).toEqual(['connected', 'call']);
     phone.dispatch(hangUp(callId));
     await pass();
-    expect([phone.line(), phone.engine.registration, phone.push.awakeFor]).toEqual(['off', null, null]);
+    expect([phone.line(), phone.engine.registration]).toEqual(['off', null]);
+    await pass(3000);
+    expect(phone.push.awakeFor).toBeNull();
     expect([phone.dispatch(placeCall('201')), phone.alert()]).toEqual([null, 'callLinePaused']);
     await change({ paused: false });
     expect(phone.line()).toBe('connected');
+  });
+
+  test.each(['end', 'fail'])('that goes off with a call stays awake for its last tone (%s)', async (how) => {
+    const callId = phone.dispatch(placeCall('201'));
+    await change({ paused: true });
+    phone.device.setForeground(false);
+    phone.engine[how](callId);
+    await pass(2000);
+    expect(phone.push.awakeFor).not.toBeNull();
+    await pass(1000);
+    expect(phone.push.awakeFor).toBeNull();
+  });
+
+  test('that is resumed during that tone stays awake', async () => {
+    const callId = phone.dispatch(placeCall('201'));
+    await change({ paused: true });
+    phone.engine.end(callId);
+    await change({ paused: false });
+    await pass(60_000);
+    expect(phone.push.awakeFor).toBe('line');
   });
 
   test('is checked on each change of network and each return, and is never "connected" offline', () => {
