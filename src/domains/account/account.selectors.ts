@@ -19,6 +19,9 @@ export const selectStage: Selector<Stage> = ({ account, preferences }) => {
   return account.session.permissionsSeen ? 'phone' : 'permissions';
 };
 
+/** New after each sign-out, so it tells whether a late reply is for the one who is signed in. */
+export const selectDeviceId: Selector<string | undefined> = (state) => state.account.session?.deviceId;
+
 /** This and the selectors built on it serve screens and watchers that exist only while signed in. */
 const selectSession: Selector<Session> = ({ account }) => {
   if (!account.session) throw new Failure('signed_out');

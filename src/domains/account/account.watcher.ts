@@ -17,7 +17,8 @@ const LINE_RETRY_MS = MINUTE_MS;
 export const watchDevice: Watcher = async ({ ports, dispatch, getState, keep, onChange }) => {
   keep(ports.permissions.onChange(() => void dispatch(readPermissions())));
   onChange(selectOnline, (online) => online && void dispatch(releaseRetiredDevices()));
-  await dispatch(restoreSession());
+  // A phone that cannot read its session needs a setup link all the more.
+  await dispatch(restoreSession()).catch(() => dispatch(alertRaised('unexpected')));
 
   keep(
     ports.device.onLink((link) => {

@@ -5,7 +5,7 @@ import { preferencesSchema, sessionSchema, type Preferences, type Session } from
 import { alertRaised } from '../shared/alerts.slice';
 import type { Thunk } from '../shared/store.types';
 import { PREFERENCES_KEY, SECRET_KEYS, SESSION_KEY } from './account-keys';
-import { selectAccount } from './account.selectors';
+import { selectAccount, selectDeviceId } from './account.selectors';
 import { foundOpenElsewhere, sessionChanged, sessionSettled } from './account.slice';
 import { readPermissions } from './permissions.service';
 import { preferencesChanged, selectPreferences } from './preferences.slice';
@@ -54,14 +54,16 @@ export const readSipLogin = (): Thunk<Promise<SipLogin | null>> => async (_dispa
   parseJson(sipLoginSchema, await ports.secrets.get(SECRET_KEYS.sipLogin));
 
 export const refreshLineSettings = (): Thunk<Promise<void>> => async (dispatch, getState, ports) => {
-  const askedBy = getState().account.session?.deviceId;
+  const askedBy = selectDeviceId(getState());
   const line = await (await ports.backend()).call('lineSettings', null);
-  if (getState().account.session?.deviceId === askedBy) await dispatch(changeSession({ line }));
+  if (selectDeviceId(getState()) === askedBy) await dispatch(changeSession({ line }));
 };
 
 export const setMobileNumber =
   (mobileNumber: string | null): Thunk<Promise<void>> =>
   async (dispatch, getState, ports) => {
+    const askedBy = selectDeviceId(getState());
     await (await ports.backend()).call('setMobileNumber', { number: mobileNumber });
+    if (selectDeviceId(getState()) !== askedBy) return;
     await dispatch(changeSession({ account: { ...selectAccount(getState()), mobileNumber } }));
   };

@@ -1,6 +1,6 @@
 import { historyTimeOf, type History } from '@/contracts/mirrored';
 
-import { selectIdentity } from '../account/account.selectors';
+import { selectDeviceId, selectIdentity } from '../account/account.selectors';
 import type { Thunk } from '../shared/store.types';
 import { selectOnline } from '../shared/surroundings.slice';
 import { completeFrom, emptyPart, ONLY_PART } from './mirror.rules';
@@ -32,7 +32,7 @@ export const loadOlderPage =
         (records) => olderLoaded({ ...request, records, from: completeFrom(records, request.count) }),
         () => olderFailed(request),
       );
-    if (getState().account.session?.deviceId === identity.deviceId) dispatch(outcome);
+    if (selectDeviceId(getState()) === identity.deviceId) dispatch(outcome);
   };
 
 export const loadOlderCalls = (): Thunk<Promise<void>> => loadOlderPage('calls', ONLY_PART);

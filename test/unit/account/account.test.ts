@@ -1,8 +1,14 @@
 import { startRuntime } from '@/app/start-runtime';
 import { Failure } from '@/contracts/failures';
+import { writeSetupLink } from '@/contracts/setup-code';
 import { PREFERENCES_KEY, SECRET_KEYS, SESSION_KEY } from '@/src/domains/account/account-keys';
-import { selectLineSettings, selectStage } from '@/src/domains/account/account.selectors';
-import { changePreferences, changeSession } from '@/src/domains/account/session.service';
+import {
+  selectAccount,
+  selectCodeOffer,
+  selectLineSettings,
+  selectStage,
+} from '@/src/domains/account/account.selectors';
+import { changePreferences, changeSession, setMobileNumber } from '@/src/domains/account/session.service';
 import { setUpExtension } from '@/src/domains/account/setup.service';
 import { signOut } from '@/src/domains/account/sign-out.service';
 import { sendMessage } from '@/src/domains/messaging/messaging.service';
@@ -100,6 +106,29 @@ it('sends nothing of one user as the next', async () => {
   await setUp({ ...provisionReply, account: { ...provisionReply.account, id: 'next' } });
   await jest.advanceTimersByTimeAsync(60_000);
   expect(app.ports.server.tries).toEqual([]);
+});
+
+it('does not give one user’s mobile number to the next when the reply is late', async () => {
+  app = await startSignedIn();
+  let reply: (value: null) => void;
+  app.ports.server.answer('setMobileNumber', () => new Promise((resolve) => (reply = resolve)));
+  const saved = app.store.dispatch(setMobileNumber('+12025550199'));
+  await app.store.dispatch(signOut());
+  const account = { ...provisionReply.account, id: 'next' };
+  await setUp({ ...provisionReply, account, deviceId: 'next-device' });
+  reply(null);
+  await saved;
+  expect(selectAccount(app.store.getState())).toEqual(account);
+});
+
+it('follows a setup link though the stored session could not be read', async () => {
+  const ports = createFakePorts();
+  ports.storage.get = () => Promise.reject(new Error('The database is locked.'));
+  await start(ports);
+  const code = { v: 1, domain: 'pbx.example.com', ext: '204', token: 'one-time' } as const;
+  ports.device.openLink(writeSetupLink(code));
+  expect(selectCodeOffer(app.store.getState())).toEqual({ code, source: 'link' });
+  expect(app.store.getState().alerts.latest).toEqual({ code: 'unexpected' });
 });
 
 it('wipes itself when the server says that it was revoked', async () => {
