@@ -15,4 +15,9 @@ export function textField(max: number, min = 1): z.ZodMiniString<string> {
   return z.string().check(z.refine((text) => text.length >= min && text.length <= max));
 }
 
+/** Cuts a text to what `textField(max)` takes, and never leaves half of an emoji. */
+export function cutTo(text: string, max: number): string {
+  return text.slice(0, max).replace(/[\ud800-\udbff]$/, '');
+}
+
 export const nameField = textField(LIMITS.nameLength);

@@ -1,6 +1,7 @@
 import { isEmail, readPhone, tidyLine } from '@/contracts/client-form';
 import type { Client, ClientDetails } from '@/contracts/clients';
 import type { DialRules } from '@/contracts/dialling';
+import { cutTo } from '@/contracts/fields';
 import { LIMITS } from '@/contracts/limits';
 import type { AddressBookEntry } from '@/src/ports/device.port';
 
@@ -21,11 +22,7 @@ export interface ImportPlan {
   skipped: Skip[];
 }
 
-/** A cut never leaves half of an emoji. */
-const clip = (text: string, length: number): string =>
-  tidyLine(text)
-    .slice(0, length)
-    .replace(/[\ud800-\udbff]$/, '');
+const clip = (text: string, length: number): string => cutTo(tidyLine(text), length);
 
 function readEntry(entry: AddressBookEntry, rules: DialRules, plainLabel: string): [ClientDetails, string[]] {
   const phones: ClientDetails['phones'] = [];

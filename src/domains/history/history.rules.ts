@@ -1,14 +1,14 @@
 import type { CallQuality, CallRecord } from '@/contracts/calls';
+import { cutTo } from '@/contracts/fields';
 import { LIMITS, SECOND_MS } from '@/contracts/limits';
 
 export type Peer = Pick<CallRecord, 'peerNumber' | 'peerName'>;
 export type Grade = 'good' | 'fair' | 'poor';
 
 const BREAKS_AND_CONTROLS = /[\s\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu;
-const HALF_A_CHARACTER = /[\ud800-\udbff]$/;
 
 const oneLine = (text: string, length: number): string =>
-  text.replace(BREAKS_AND_CONTROLS, ' ').trim().slice(0, length).replace(HALF_A_CHARACTER, '');
+  cutTo(text.replace(BREAKS_AND_CONTROLS, ' ').trim(), length);
 
 /** Callers choose their own name and number, so both are cut down to one line that history can store. */
 export function peerOf(number: string, name: string | null | undefined): Peer {

@@ -1,3 +1,4 @@
+import { cutTo } from '@/contracts/fields';
 import { LIMITS } from '@/contracts/limits';
 import type { Party } from '@/src/ports/call-engine.port';
 
@@ -19,9 +20,7 @@ function parseAddress(value: string): Party {
   const [head = '', quoted, bare] = NAME.exec(value) ?? [];
   const [, sipUser, telUser] = USER.exec(value.slice(head.length)) ?? [];
   const number = unescapeAscii(sipUser ?? telUser ?? '').replace(/[-.() ]/g, '');
-  const name = toOneLine(quoted?.replace(/\\(.)/g, '$1') ?? bare ?? '')
-    .slice(0, LIMITS.nameLength)
-    .replace(/[\ud800-\udbff]$/, '');
+  const name = cutTo(toOneLine(quoted?.replace(/\\(.)/g, '$1') ?? bare ?? ''), LIMITS.nameLength);
   return {
     number: isDiallable(number) ? number : null,
     name: NO_NAME.test(name) || name === number ? null : name,
