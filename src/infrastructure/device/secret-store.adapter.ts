@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { SecretStore } from '@/src/ports/device.port';
 
-/** The library refuses any other character in a key, and Firebase's keys have colons. */
+/** The library refuses any other character in a key. */
 const allowedKey = (key: string): string => key.replace(/[^\w.-]/g, '_');
 
 export function createSecretStore(): SecretStore {

@@ -14,7 +14,7 @@ export function createSharing(): Sharing {
       return 'shared';
     },
     async shareFile({ name, mimeType, content }) {
-      // The name may come from a title that someone typed, and becomes part of a path.
+      // The name becomes part of a path.
       const file = new File(sharedFolder(), name.replace(/[^\w.-]+/g, '-'));
       file.create({ overwrite: true, intermediates: true });
       file.write(content);
