@@ -7,8 +7,8 @@ import type { NoticeDisplay, Respond } from './notice-display.types';
 
 function channelOf({ kind }: DeviceNotice): keyof NoticeWording['channels'] {
   if (kind === 'incoming_call') return 'calls';
-  if (kind === 'missed_call') return 'missedCalls';
-  if (kind === 'line_refused') return 'line';
+  // A refused line misses every call, and the line's own channel is a silent one.
+  if (kind === 'missed_call' || kind === 'line_refused') return 'missedCalls';
   return kind === 'message' ? 'messages' : 'conferences';
 }
 
