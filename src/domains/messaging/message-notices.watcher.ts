@@ -1,4 +1,4 @@
-import { selectCompany } from '../account/account.selectors';
+import { selectAccount, selectCompany } from '../account/account.selectors';
 import {
   selectChosenPresence,
   selectColleagues,
@@ -22,11 +22,12 @@ const noticeIdOf = (chat: Chat): string => `message-${chat.peerId}`;
 
 /** One notice a conversation, for its newest unread message. It goes when that is read, on any device. */
 export const watchMessageNotices: AccountWatcher = ({ ports, getState, onChange }) => {
-  /** The messages that the phone started with, from its own storage or its first load, need no notice. */
-  let startedWith: Copy | undefined;
+  // Messages from before this phone's setup need no notice, nor do those in its own storage.
+  const { provisionedAt } = selectAccount(getState());
+  let stored: Copy = getState().mirror.messages;
   const handled = new Map<string, number>();
-  const handledUpTo = ({ id }: Chat, { parts, from }: Copy): number =>
-    handled.get(id) ?? Math.max(from, parts[id]?.newestAt ?? 0);
+  const handledUpTo = ({ id }: Chat): number =>
+    handled.get(id) ?? Math.max(provisionedAt, stored.from, stored.parts[id]?.newestAt ?? 0);
 
   function show(chat: Chat, body: string): void {
     const { peerId } = chat;
@@ -36,19 +37,21 @@ export const watchMessageNotices: AccountWatcher = ({ ports, getState, onChange 
 
   function showNew(): void {
     const state = getState();
-    if (state.mirror.messages.cursor === null) return;
-    startedWith ??= state.mirror.messages;
     if (!selectCanJudge(state)) return;
 
     for (const chat of Object.values(selectChats(state))) {
       const message = chat.incoming.at(-1);
-      if (!message || message.sentAt <= handledUpTo(chat, startedWith)) continue;
+      if (!message || message.sentAt <= handledUpTo(chat)) continue;
       handled.set(chat.id, message.sentAt);
       if (chat.unread > 0 && chat.peerId !== selectPeerOnScreen(state) && selectWantsNotices(state))
         show(chat, message.body);
     }
   }
 
+  onChange(
+    (state) => state.mirror.messages.restored,
+    () => (stored = getState().mirror.messages),
+  );
   onChange(selectCanJudge, showNew);
   onChange(selectChats, (chats, before = {}) => {
     for (const chat of Object.values(chats)) {

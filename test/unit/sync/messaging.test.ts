@@ -17,6 +17,7 @@ import { enqueue } from '@/src/domains/outbox/outbox.service';
 
 import { createFakePorts } from '../../fakes/fake-ports';
 import { aColleague } from '../../support/sample-people';
+import { sampleSession } from '../../support/sample-session';
 import { conversationEndingIn, messageFrom, settle, startPhone } from './phone';
 
 const withAna = conversationIdOf('me', 'ana');
@@ -156,7 +157,9 @@ test('an app that ends before the outbox has a message still has its draft', asy
 describe('the notice of a message', () => {
   async function startWithAna(ports = createFakePorts()) {
     ports.server.put('directory', { ...aColleague('Ana Ruiz', '201'), id: 'ana' });
-    return startPhone(ports);
+    const provisionedAt = Date.now() + 10;
+    await settle(20);
+    return startPhone(ports, { account: { ...sampleSession.account, provisionedAt } });
   }
 
   test('shows the newest one, leads to its conversation, and goes when that is read elsewhere', async () => {
@@ -215,5 +218,15 @@ describe('the notice of a message', () => {
     expect(notices(ports)).toEqual(['Ana Ruiz: While closed']);
     await phone.restart(() => (ports.push.notices = []));
     expect(notices(ports)).toEqual([]);
+  });
+
+  test('is shown for what comes after setup, though the network held up the first load', async () => {
+    const ports = createFakePorts();
+    ports.device.setOnline(false);
+    const phone = await startWithAna(ports);
+    await hears(phone, 'Welcome');
+    await phone.setOnline(true);
+    await settle();
+    expect(notices(phone)).toEqual(['Ana Ruiz: Welcome']);
   });
 });

@@ -19,8 +19,8 @@ afterEach(() => {
 export const settle = (ms = 100) => jest.advanceTimersByTimeAsync(ms);
 
 /** The whole app over fakes and a fake clock. */
-export async function startPhone(ports = createFakePorts()) {
-  let app = await startSignedIn(ports);
+export async function startPhone(ports = createFakePorts(), firstSession = {}) {
+  let app = await startSignedIn(ports, firstSession);
   stops.push(() => app.stop());
   await settle();
 
