@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
+import { SCREENS_WAIT_MS } from '@/src/domains/shared/create-store';
 import { KeypadScreen } from '@/src/features/keypad';
 
 import { CLIENT_NUMBER } from '../../support/calling-phone';
@@ -65,6 +66,23 @@ test('Call does nothing when empty, keeps a bad number, and Redial brings back t
   expect(phone.engine.dialled).toMatchObject([{ number: CLIENT_NUMBER }]);
   await tap('Redial');
   expect(field()).toHaveDisplayValue('(202) 555-0123');
+});
+
+test('a double tap types a key twice, but does not go on from Call to End', async () => {
+  const phone = await showPhone(KeypadScreen);
+  const tapAt = (name, timestamp) =>
+    happen(
+      () => void fireEvent.press(button(name), { nativeEvent: { pageX: 195, pageY: 720, timestamp } }),
+      SCREENS_WAIT_MS,
+    );
+  await tapAt('2', 0);
+  await tapAt('2', 150);
+  await tapAt('Call', 1000);
+  await tapAt('End', 1150);
+  expect(phone.engine.dialled).toMatchObject([{ number: '22' }]);
+  expect(phone.engine.calls.size).toBe(1);
+  await tapAt('End', 2000);
+  expect(phone.engine.calls.size).toBe(0);
 });
 
 test('a link or a paste fills the field and never dials', async () => {

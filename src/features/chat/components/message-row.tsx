@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text/app-text';
 import { Icon } from '@/components/ui/icon/icon';
+import { withoutTap } from '@/components/ui/touchable/long-press';
 import { Touchable } from '@/components/ui/touchable/touchable';
 import { useStyles } from '@/hooks/use-styles.hook';
 import { useTheme } from '@/hooks/use-theme.hook';
@@ -67,7 +68,7 @@ export const MessageRow = memo(function MessageRow({
           accessible={false}
           tabIndex={-1}
           onPress={failed ? retry : undefined}
-          onLongPress={showMenu}
+          onLongPress={withoutTap(showMenu)}
           style={[styles.bubble, own && styles.ownBubble]}
         >
           <MessageBody body={body} onFollow={actions.follow} />
