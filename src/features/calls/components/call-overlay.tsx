@@ -9,12 +9,14 @@ import { ThemeContext } from '@/hooks/use-theme.hook';
 import {
   selectCallScreenShown,
   selectCurrentCall,
+  selectOnCall,
   selectOutcome,
   selectRingingCall,
 } from '@/src/domains/calling/calling.selectors';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
+import { useUnloadGuard } from '../hooks/use-unload-guard.hook';
 import { CallCrashedScreen } from '../screens/call-crashed.screen';
 import { CallEndedScreen } from '../screens/call-ended.screen';
 import { InCallScreen } from '../screens/in-call.screen';
@@ -57,6 +59,7 @@ function CallScreens(): ReactNode {
 /** The call screens, dark in both themes, over everything else. */
 export function CallOverlay(): ReactNode {
   const shown = useAppSelector(selectCallScreenShown);
+  useUnloadGuard(useAppSelector(selectOnCall));
   return (
     <ThemeContext value={THEMES.dark}>
       <CallAnnouncer />
