@@ -1,7 +1,16 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme.hook';
+
+/** Lets a browser's Back close a screen. All screens share one address, so no name or number enters its history. */
+const BROWSER_HISTORY = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: (): string => '/',
+  getStateFromPath: (): undefined => undefined,
+};
 
 export function NavigationRoot({ children }: PropsWithChildren): ReactNode {
   const { mode, colors } = useTheme();
@@ -11,7 +20,7 @@ export function NavigationRoot({ children }: PropsWithChildren): ReactNode {
   }, [mode, colors]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} linking={BROWSER_HISTORY} documentTitle={{ enabled: false }}>
       {children}
     </NavigationContainer>
   );

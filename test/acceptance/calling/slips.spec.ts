@@ -1,7 +1,7 @@
 import { expectCall, expectNoCall } from '../../support/app/call-steps';
 import { expect, test } from '../fixtures';
 
-test('a slip of the hand neither ends a call nor places one', async ({ signedIn }) => {
+test('a slip of the hand costs neither a call nor a form', async ({ signedIn }) => {
   const ada = await signedIn(0);
   const { page } = ada;
 
@@ -35,5 +35,23 @@ test('a slip of the hand neither ends a call nor places one', async ({ signedIn 
     await ada.button('Undo').click();
     await expect(rows).toHaveCount(2);
     await expectNoCall(ada);
+  });
+
+  await test.step('the browser’s Back closes a screen, and a changed form asks first', async () => {
+    await ada.openTab('Contacts');
+    await ada.button('Add client').click();
+    await ada.field('Name').fill('Half typed');
+    await page.goBack();
+    await ada.button('Keep editing').click();
+    await expect(ada.field('Name')).toHaveValue('Half typed');
+    await page.goBack();
+    await ada.button('Discard').click();
+    await expect(ada.tab('Contacts')).toHaveAttribute('aria-selected', 'true');
+    await ada.button('Settings').click();
+    await expect(ada.button('Sign out')).toBeVisible();
+    await page.goBack();
+    await expect(ada.button('Add client')).toBeVisible();
+    await page.goBack();
+    await expect(ada.tab('Keypad')).toHaveAttribute('aria-selected', 'true');
   });
 });
