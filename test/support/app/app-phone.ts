@@ -36,6 +36,8 @@ export function withApp(phone, url: string) {
       const { refuses } = network;
       network.refuses = () => true;
       network.stall();
+      // A screen that is closing would step back in the browser's history, and so undo the leaving.
+      await page.evaluate(() => void (history.go = () => undefined));
       await page.goto('about:blank');
       network.cut();
       network.refuses = refuses;
