@@ -1,4 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
+
+import { THEMES } from '@/constants/theme';
 
 import { aClient, anEntry } from '../../support/sample-people';
 import { happen, openPeople, press, type } from './open-people';
@@ -35,6 +38,18 @@ test('only those picked are imported, and the report says what was merged and sk
     ['Ana Ruiz', 2],
     ['Ben Okafor', 1],
   ]);
+});
+
+test('on a wide screen the report stays in the side panel', async () => {
+  const widthAround = (node) =>
+    node && (StyleSheet.flatten(node.props.style)?.width ?? widthAround(node.parent));
+  await openPeople('ClientImport', (ports) => ports.addressBook.entries.push(...entries));
+  await happen(() => Dimensions.set({ window: { width: 1200, height: 800, scale: 1, fontScale: 1 } }));
+  await press('Select all');
+  expect(widthAround(screen.getByText('Import clients'))).toBe(THEMES.light.size.panel);
+
+  await press('Import');
+  expect(widthAround(await screen.findByText('Import finished'))).toBe(THEMES.light.size.panel);
 });
 
 test('refused access is explained, a failed read can be retried, and the list then shows', async () => {
