@@ -42,15 +42,15 @@ export function createDateWords(
   const dayWithYear = format({ year: 'numeric', month: 'short', day: 'numeric' });
   const daysAgo = (at: number): number => differenceInCalendarDays(Date.now(), at);
 
+  const date = (at: number): string => (isThisYear(at) ? dayThisYear(at) : dayWithYear(at));
   const day = (at: number): string =>
-    [words.tomorrow, words.today, words.yesterday][daysAgo(at) + 1] ??
-    (isThisYear(at) ? dayThisYear(at) : dayWithYear(at));
+    [words.tomorrow, words.today, words.yesterday][daysAgo(at) + 1] ?? date(at);
 
   return {
     time,
     day,
     dayAndTime: (at) => `${day(at)}, ${time(at)}`,
-    dateAndTime: (at) => `${dayThisYear(at)}, ${time(at)}`,
+    dateAndTime: (at) => `${date(at)}, ${time(at)}`,
     brief(at) {
       const days = daysAgo(at);
       if (days === 0) return time(at);

@@ -20,3 +20,10 @@ test('times follow a phone that moves to another zone while the app runs', () =>
   travelTo('Europe/Madrid', -60);
   expect(dates.time(startAt)).toBe('16:00');
 });
+
+test('a notice names the year of a date that is not in this one', () => {
+  const dates = createDateWords('en-US', false, common);
+  const year = new Date().getFullYear();
+  expect(dates.dateAndTime(new Date(year, 2, 1, 9).getTime())).not.toContain(String(year));
+  expect(dates.dateAndTime(new Date(year + 1, 2, 1, 9).getTime())).toContain(`Mar 1, ${year + 1}`);
+});
