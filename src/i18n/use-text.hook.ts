@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import { createDateWords, type DateWords } from './date-words';
 import { en, type Dictionary } from './en';
 import { es } from './es';
+import { useToday } from './use-today.hook';
 
 const DICTIONARIES = { en, es };
 type Language = keyof typeof DICTIONARIES;
@@ -40,5 +41,7 @@ export function useText(): Dictionary {
 }
 
 export function useDates(): DateWords {
+  // The app runs for days, and what was drawn as "Today" has to be drawn again after midnight.
+  useToday();
   return use(WordingContext).dates;
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
-import { DAY_MS } from '@/contracts/limits';
+import { DAY_MS, MINUTE_MS } from '@/contracts/limits';
 import { conversationIdOf, receiptIdOf } from '@/contracts/messages';
 
 import { bruno, chloe, happen, openPeople, press, type } from './open-people';
@@ -28,6 +28,8 @@ async function send(text: string) {
   await type('Message', text);
   await press('Send');
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('a first chat starts from the empty list, and its message earns each mark', async () => {
   const { server, device } = await openPeople('Chat');
@@ -178,4 +180,14 @@ test('a colleague who left keeps their messages, and can no longer be written to
   expect(screen.getByText('Goodbye')).toBeOnTheScreen();
   expect(screen.getByText(/no longer in the directory/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Send|Call)$/ })).toBeNull();
+});
+
+test('what was today becomes yesterday on a screen that stays open past midnight', async () => {
+  jest.useFakeTimers({ now: noon });
+  await openConversation(from(bruno, 'See you tomorrow'));
+  expect(await screen.findByText('Today')).toBeOnTheScreen();
+
+  jest.setSystemTime(noon + DAY_MS);
+  await happen(() => jest.advanceTimersByTime(MINUTE_MS));
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
