@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
@@ -56,6 +56,17 @@ test('a first chat starts from the empty list, and its message earns each mark',
   await type('Message', 'Half a\nthought');
   await press('Back');
   expect(screen.getByText('Draft: Half a thought')).toBeOnTheScreen();
+});
+
+test('a long thread that is unread from its start offers the way to its end before any scrolling', async () => {
+  await openConversation(from(bruno, 'One'), from(bruno, 'Two', noon + 1));
+  const toNewest = () => screen.queryByRole('button', { name: 'Go to the newest message' });
+  const first = await screen.findByText('One');
+  fireEvent(screen.getByLabelText('Messages'), 'layout', { nativeEvent: { layout: { height: 700 } } });
+  fireEvent(first, 'contentSizeChange', 390, 700);
+  expect(toNewest()).toBeNull();
+  fireEvent(first, 'contentSizeChange', 390, 3000);
+  expect(toNewest()).toBeOnTheScreen();
 });
 
 test('failed messages stay, to be retried by a tap or discarded', async () => {

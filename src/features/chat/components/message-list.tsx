@@ -46,16 +46,26 @@ export function MessageList({ peer, thread, listRef }: MessageListProps): ReactN
   const actions = useMessageActions();
   const dispatch = useAppDispatch();
   const firstUnreadId = useAppSelector((state) => selectFirstUnreadId(state, peer.id));
-  const [away, setAway] = useState(false);
+  const [scrolledAway, setScrolledAway] = useState<boolean>();
+  const [height, setHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
 
   const { messages, older } = thread;
   const firstUnread = firstUnreadId ? messages.findLastIndex(({ id }) => id === firstUnreadId) : -1;
   const showOlder = (): void => void dispatch(loadOlder(peer.id));
   // A thread that begins with an unsent message has nothing on the server.
   const hasOlder = older !== 'none' && !messages[0]?.itemId;
+  // A thread that is unread from its start opens at the top, where no scroll event tells how far the end is.
+  const restsAtTop = firstUnread === 0 && scrolledAway === undefined;
+  const away = restsAtTop ? contentHeight > (1 + NEAR_END) * height : scrolledAway;
 
   return (
-    <View role="region" aria-label={words.messages} style={styles.list}>
+    <View
+      role="region"
+      aria-label={words.messages}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={styles.list}
+    >
       <FlashList
         ref={listRef}
         data={messages}
@@ -65,7 +75,8 @@ export function MessageList({ peer, thread, listRef }: MessageListProps): ReactN
         maintainVisibleContentPosition={NEWEST_AT_BOTTOM}
         onStartReached={showOlder}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setAway(isAwayFromEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) => setScrolledAway(isAwayFromEnd(nativeEvent))}
+        onContentSizeChange={(_width, measured) => restsAtTop && setContentHeight(measured)}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={hasOlder ? <OlderMessages state={older} onLoad={showOlder} /> : null}
