@@ -81,6 +81,17 @@ describe('first run', () => {
     await see('Permissions');
     expect(provision).toHaveBeenCalledWith(expect.objectContaining({ proof: { token: 'one-time' } }));
   });
+
+  it('lets a setup link that did not reach the server be tried again, and still asks first', async () => {
+    const link = writeSetupLink({ v: 1, domain: 'pbx.example.com', ext: '204', token: 'one-time' });
+    ports.server.answer('previewSetup', () => Promise.reject(new Failure('unreachable')));
+    await act(async () => ports.device.openLink(link));
+    await see(/Can’t reach the server/);
+
+    ports.server.answer('previewSetup', () => ({ companyName: 'Example Co', displayName: 'Sam Rivera' }));
+    await press('Try again');
+    await see('Set up this phone for Example Co?');
+  });
 });
 
 describe('signed in', () => {

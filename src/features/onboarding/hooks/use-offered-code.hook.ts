@@ -19,7 +19,8 @@ export function useOfferedCode(form: SetupForm): void {
   const take = useEffectEvent(async ({ code, source }: CodeOffer) => {
     dispatch(codeOffered(null));
     if (source === 'link') {
-      const holder = await form.attempt(() => dispatch(previewSetup(code)));
+      const offerAgain = (): void => void dispatch(codeOffered({ code, source }));
+      const holder = await form.attempt(() => dispatch(previewSetup(code)), offerAgain);
       const agreed =
         holder &&
         (await dialogs.confirm({

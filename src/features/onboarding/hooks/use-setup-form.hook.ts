@@ -2,6 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { reasonOf } from '@/contracts/failures';
 import { manualSetupSchema, type ManualSetup, type SetupCode } from '@/contracts/setup-code';
 import { setUpExtension } from '@/src/domains/account/setup.service';
 import { useFailureWords } from '@/src/domains/shared/components/use-failure-words.hook';
@@ -12,10 +13,12 @@ export interface SetupForm extends Pick<UseFormReturn<ManualSetup>, 'control' | 
   busy: boolean;
   /** Why the last attempt failed, in words. */
   failure: string | null;
+  /** Repeats an attempt that did not reach the server, where Submit cannot. */
+  retry: (() => void) | undefined;
   submit(): void;
   submitCode(code: SetupCode): void;
   /** Runs one step at a time, as `busy`, and turns its rejection into `failure`. */
-  attempt<Result>(step: () => Promise<Result>): Promise<Result | undefined>;
+  attempt<Result>(step: () => Promise<Result>, retry?: () => void): Promise<Result | undefined>;
 }
 
 export function useSetupForm(known: Omit<ManualSetup, 'password'>, onDone?: () => void): SetupForm {
@@ -26,11 +29,11 @@ export function useSetupForm(known: Omit<ManualSetup, 'password'>, onDone?: () =
     defaultValues: { domain: known.domain, extension: known.extension, password: '' },
   });
   const [busy, setBusy] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ message: string; retry: SetupForm['retry'] } | null>(null);
   const running = useRef(false);
   const codeToken = useRef<string | null>(null);
 
-  const attempt: SetupForm['attempt'] = async (step) => {
+  const attempt: SetupForm['attempt'] = async (step, retry) => {
     if (running.current) return;
     running.current = true;
     setBusy(true);
@@ -38,7 +41,7 @@ export function useSetupForm(known: Omit<ManualSetup, 'password'>, onDone?: () =
     try {
       return await step();
     } catch (error) {
-      setFailure(describe(error));
+      setFailure({ message: describe(error), retry: reasonOf(error) === 'unreachable' ? retry : undefined });
     } finally {
       running.current = false;
       setBusy(false);
@@ -61,7 +64,8 @@ export function useSetupForm(known: Omit<ManualSetup, 'password'>, onDone?: () =
     attempt,
     submit,
     busy,
-    failure,
+    failure: failure?.message ?? null,
+    retry: failure?.retry,
     submitCode({ domain, ext, token }) {
       codeToken.current = token;
       reset({ domain, extension: ext, password: token });

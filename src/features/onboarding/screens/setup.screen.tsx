@@ -18,11 +18,13 @@ import { setupStyles } from './setup.screen.styles';
 
 export function SetupScreen(): ReactNode {
   const styles = useStyles(setupStyles);
-  const words = useText().onboarding.setup;
+  const { common, onboarding } = useText();
+  const words = onboarding.setup;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const form = useSetupForm({ domain: '', extension: '' });
   useOfferedCode(form);
+  const retry = form.retry && { label: common.retry, onPress: form.retry };
 
   const scan = async (): Promise<void> => {
     const grant = await dispatch(requestPermission('camera'));
@@ -36,7 +38,7 @@ export function SetupScreen(): ReactNode {
       subtitle={words.subtitle}
       footer={
         <>
-          {form.failure && <Banner fill="red" message={form.failure} />}
+          {form.failure && <Banner fill="red" message={form.failure} action={retry} />}
           <Button label={words.submit} busy={form.busy} onPress={form.submit} />
         </>
       }
