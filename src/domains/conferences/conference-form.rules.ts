@@ -1,6 +1,7 @@
 import type { Company } from '@/contracts/company';
 import {
   BOOKING_HORIZON_MS,
+  colleagueIdsOf,
   conferencePlanSchema,
   endOf,
   guestNumbersOf,
@@ -9,6 +10,7 @@ import {
   type Participant,
 } from '@/contracts/conferences';
 import { classifyDialled } from '@/contracts/dialling';
+import type { Colleague } from '@/contracts/directory';
 import { LIMITS, MINUTE_MS } from '@/contracts/limits';
 
 import { instantsOf, wallClockOf, type WallClock } from './wall-clock.rules';
@@ -36,6 +38,7 @@ export type FormProblem =
   | 'endInPast'
   | 'badDuration'
   | 'nobodyInvited'
+  | 'someoneLeft'
   | 'badPin';
 type Problems = Partial<Record<keyof ConferenceForm, FormProblem>>;
 
@@ -81,6 +84,7 @@ export function readForm(
   form: ConferenceForm,
   now: number,
   savedStart?: number,
+  directory: Record<string, Colleague> = {},
 ): { draft: ConferenceDraft } | { problems: Problems } {
   const typedStart = startOf(form);
   const unmoved = savedStart !== undefined && typedStart === savedStart - (savedStart % MINUTE_MS);
@@ -88,11 +92,13 @@ export function readForm(
   const durationMin = minutesOf(form.duration);
   const title = form.title.trim();
   const pin = form.pin.trim() || null;
+  const hasLeft = (colleagueId: string): boolean => directory[colleagueId]?.active === false;
 
   const problems: Problems = startAt === undefined ? whyNoStart(form) : {};
   if (!shape.title.safeParse(title).success) problems.title = title ? 'titleTooLong' : 'titleMissing';
   if (durationMin === undefined) problems.duration = 'badDuration';
   if (form.participants.length === 0) problems.participants = 'nobodyInvited';
+  if (colleagueIdsOf(form.participants).some(hasLeft)) problems.participants = 'someoneLeft';
   if (!shape.pin.safeParse(pin).success) problems.pin = 'badPin';
   if (startAt === undefined) return { problems };
 

@@ -109,6 +109,7 @@ export const conferences = {
     endInPast: 'With this duration it would already be over',
     badDuration: `Enter ${LIMITS.conferenceMinMinutes} to ${LIMITS.conferenceMaxMinutes} minutes`,
     nobodyInvited: 'Add at least one participant',
+    someoneLeft: 'Remove anyone who is no longer at the company',
     badPin: 'A PIN has 4 to 8 digits',
     emergency: 'An emergency number cannot be invited.',
     notOutsideNumber: 'Enter a whole phone number with its area code, or choose a colleague.',

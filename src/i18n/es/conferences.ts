@@ -116,6 +116,7 @@ export const conferences: typeof english = {
     endInPast: 'Con esta duración ya habría terminado',
     badDuration: `Indica entre ${LIMITS.conferenceMinMinutes} y ${LIMITS.conferenceMaxMinutes} minutos`,
     nobodyInvited: 'Añade al menos un participante',
+    someoneLeft: 'Quita a quien ya no esté en la empresa',
     badPin: 'El PIN tiene de 4 a 8 dígitos',
     emergency: 'No se puede invitar a un número de emergencias.',
     notOutsideNumber: 'Escribe un número completo con su prefijo o elige a un colega.',

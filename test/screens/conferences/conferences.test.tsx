@@ -136,6 +136,21 @@ test('the host shares the invitation, cancels after a question, and schedules it
   ]);
 });
 
+test('the form stops at a colleague who has left, before the server has to refuse it', async () => {
+  const participants = [{ colleagueId: 'ext-202' }, { colleagueId: 'ext-204' }];
+  const { ports } = await open([aConference({ participants })]);
+  await press(/Hosted by you/);
+  await press('Edit');
+  await act(async () => ports.server.put('directory', aColleague('Dev Rao', '204', false)));
+  await press('Save');
+  expect(screen.getByText('Remove anyone who is no longer at the company')).toBeOnTheScreen();
+  expect(ports.server.writes).toEqual([]);
+
+  await press('Remove Dev Rao');
+  await press('Save');
+  expect(ports.server.writes.at(-1).plan.participants).toEqual([{ colleagueId: 'ext-202' }]);
+});
+
 test('an invitee to a plain room is promised no lock, cannot change it, and joins without typing the PIN', async () => {
   const invited = aConference({
     hostId: 'ext-202',

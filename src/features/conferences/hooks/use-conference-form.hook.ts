@@ -10,6 +10,7 @@ import {
   type ConferenceForm,
 } from '@/src/domains/conferences/conference-form.rules';
 import type { ShownConference } from '@/src/domains/conferences/conferences.rules';
+import { selectColleagues } from '@/src/domains/mirror/mirror.selectors';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
 import { useText } from '@/src/i18n/use-text.hook';
 
@@ -24,6 +25,7 @@ export function useConferenceForm(
 ): UseFormReturn<ConferenceForm, unknown, ConferenceDraft> {
   const words = useText().conferences;
   const { dialplan } = useAppSelector(selectCompany).features;
+  const directory = useAppSelector(selectColleagues);
   const [defaultValues] = useState(() => {
     const blank = blankDraft(Date.now());
     const draft = { ...blank, ...source };
@@ -34,7 +36,7 @@ export function useConferenceForm(
   return useForm<ConferenceForm, unknown, ConferenceDraft>({
     defaultValues,
     resolver(form) {
-      const result = readForm(form, Date.now(), again ? undefined : source?.saved?.startAt);
+      const result = readForm(form, Date.now(), again ? undefined : source?.saved?.startAt, directory);
       if ('draft' in result) return { values: result.draft, errors: {} };
       const errors = Object.entries(result.problems).map(([field, type]) => [
         field,
