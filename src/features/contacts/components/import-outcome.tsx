@@ -7,11 +7,9 @@ import { Badge } from '@/components/ui/badge/badge';
 import { Banner } from '@/components/ui/banner/banner';
 import { Button } from '@/components/ui/button/button';
 import { Fact } from '@/components/ui/fact/fact';
-import { formPanelStyles } from '@/components/ui/form-panel/form-panel.styles';
-import { Page } from '@/components/ui/page/page';
+import { SidePanel } from '@/components/ui/side-panel/side-panel';
 import { formatNumber } from '@/contracts/dialling';
 import { useStyles } from '@/hooks/use-styles.hook';
-import { useWidth } from '@/hooks/use-width.hook';
 import type { ImportReport } from '@/src/domains/clients/clients.service';
 import { selectRegion } from '@/src/domains/directory/directory.selectors';
 import { useAppSelector } from '@/src/domains/shared/components/use-store.hook';
@@ -19,47 +17,39 @@ import { useText } from '@/src/i18n/use-text.hook';
 
 import { contactsStyles } from '../contacts.styles';
 
-/** Takes the picker's place in its panel. There is nothing left to cancel, so it is no form. */
 export function ImportOutcome({ report, onDone }: { report: ImportReport; onDone(): void }): ReactNode {
   const styles = useStyles(contactsStyles);
-  const frame = useStyles(formPanelStyles);
-  const wide = useWidth() !== 'phone';
   const words = useText().contacts.import;
   const region = useAppSelector(selectRegion);
   const { added, merged, skipped } = report;
 
   return (
-    <View style={frame.scrim}>
-      <View style={[frame.panel, wide && frame.side]}>
-        <Page title={words.finished} scrolls={false} footer={<Button label={words.done} onPress={onDone} />}>
-          <FlashList
-            data={skipped}
-            ListHeaderComponent={
-              <View style={styles.outcome}>
-                <Banner fill={added > 0 ? 'green' : 'brand'} message={words.added(added)} />
-                {merged > 0 && <Badge icon="git-merge-outline" label={words.merged(merged)} />}
-                {skipped.length > 0 && (
-                  <AppText role="heading" variant="strong">
-                    {words.skipped(skipped.length)}
-                  </AppText>
-                )}
-              </View>
-            }
-            renderItem={({ item: { name, reason, numbers } }) => (
-              <View style={styles.listTop}>
-                <Fact
-                  icon="alert-circle-outline"
-                  label={words.reasons[reason]}
-                  value={[
-                    name || words.unnamed,
-                    ...numbers.map((number) => formatNumber(number, region)),
-                  ].join(' · ')}
-                />
-              </View>
+    <SidePanel title={words.finished} scrolls={false} footer={<Button label={words.done} onPress={onDone} />}>
+      <FlashList
+        data={skipped}
+        ListHeaderComponent={
+          <View style={styles.outcome}>
+            <Banner fill={added > 0 ? 'green' : 'brand'} message={words.added(added)} />
+            {merged > 0 && <Badge icon="git-merge-outline" label={words.merged(merged)} />}
+            {skipped.length > 0 && (
+              <AppText role="heading" variant="strong">
+                {words.skipped(skipped.length)}
+              </AppText>
             )}
-          />
-        </Page>
-      </View>
-    </View>
+          </View>
+        }
+        renderItem={({ item: { name, reason, numbers } }) => (
+          <View style={styles.listTop}>
+            <Fact
+              icon="alert-circle-outline"
+              label={words.reasons[reason]}
+              value={[name || words.unnamed, ...numbers.map((number) => formatNumber(number, region))].join(
+                ' · ',
+              )}
+            />
+          </View>
+        )}
+      />
+    </SidePanel>
   );
 }

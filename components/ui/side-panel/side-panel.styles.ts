@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Theme } from '@/constants/theme';
 
-export const formPanelStyles = ({ colors, size }: Theme) =>
+export const sidePanelStyles = ({ colors, size }: Theme) =>
   StyleSheet.create({
     scrim: { flex: 1, backgroundColor: colors.scrim },
     panel: { flex: 1 },
