@@ -48,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-selected={active}
             aria-label={count > 0 ? common.tabWithCount(label, count) : label}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, route.params)}
             style={[styles.tab, styles[`${width}Tab`]]}
           >
             <View style={[styles.tile, active && styles.activeTile]}>

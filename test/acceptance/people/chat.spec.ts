@@ -68,6 +68,8 @@ test('a new desktop shows a long chat beside the list, scrolls back to its start
   await desk.button('New chat').click();
   await chatWith(desk, bruno).click();
   await expect(chatWith(desk, bruno)).toContainText('Line 59.');
+  await desk.openTab('Keypad');
+  await desk.openTab('Chat');
   await expect(bubble(desk, 'Line 59.')).toBeInViewport();
   await desk.expectAccessible();
 
