@@ -96,8 +96,10 @@ function advanceCall(calls: Calls, call: Call, event: OneCallEvent, at: number):
       return current === call || current?.consultFor === call.id ? turnTo(kept, call.id) : kept;
     }
     case 'peerChanged': {
-      const isSame = event.peer.peerNumber === call.peer.peerNumber;
-      return isSame && call.peer.peerName ? calls : change({ peer: event.peer });
+      const { peer } = event;
+      if (peer.peerNumber === call.peer.peerNumber && call.peer.peerName) return calls;
+      // Where the new party has no name, Asterisk sends the last one's again.
+      return change({ peer: peer.peerName === call.peer.peerName ? { ...peer, peerName: null } : peer });
     }
     case 'reconnecting':
       return change({ reconnecting: event.reconnecting });

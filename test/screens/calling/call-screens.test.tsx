@@ -66,6 +66,13 @@ test('Speaker is a switch, and a menu once there is a headset', async () => {
   expect(button('Speaker')).not.toBeSelected();
 });
 
+test('after a transfer, the last party’s name is not shown over the new number', async () => {
+  const { emit } = await talking();
+  await emit({ type: 'peerChanged', peer: { number: '201', name: null } });
+  await emit({ type: 'peerChanged', peer: { number: '+14155550171', name: 'Ada Whitlock' } });
+  heading('(415) 555-0171');
+});
+
 test('trouble is shown as it comes, and a lost call can be placed again with one tap', async () => {
   const { phone, emit } = await talking();
   await emit({ type: 'quality', quality: { lossPercent: 12, jitterMs: 5, roundTripMs: 40 } });
