@@ -114,6 +114,34 @@ test('silence is reported within 5 s, but not while the far end holds', async ()
   expect(events.seen({ type: 'silence' })).toMatchObject([{ silent: true }, { silent: false }]);
 });
 
+describe('a microphone that is lost', () => {
+  const denied = () => Promise.reject(new Error('No microphone'));
+
+  test('gives way to the next one that opens, muted as before', async () => {
+    const { engine, events, place } = await registeredEngine();
+    const { callId } = await place();
+    engine.mute(callId, true);
+    media.allowMicrophone = jest.fn().mockImplementationOnce(denied);
+    media.microphones[0].onended();
+    await pass(10_000);
+    expect(media.microphones).toMatchObject([{ released: true }, { released: false, enabled: false }]);
+    expect(media.connections[0].transceivers[0].sender.track).toBe(media.microphones[1]);
+    expect(endsIn(events)).toEqual([]);
+    engine.hangup(callId);
+    expectNothingOpen();
+  });
+
+  test('for good fails the call, and releases the far end', async () => {
+    const { events, peer, take } = await registeredEngine();
+    await take();
+    media.allowMicrophone = denied;
+    media.microphones[0].onended();
+    await events.next({ type: 'failed', reason: 'no_microphone' });
+    await peer.next({ method: 'BYE' });
+    expectNothingOpen();
+  });
+});
+
 describe('our transfer', () => {
   test.each([
     [403, null, 'forbidden'],
@@ -148,6 +176,36 @@ describe('our transfer', () => {
     else media.connections[0].connectionState = 'disconnected';
     await events.next({ callId, type: 'ended' });
     expect(events.seen({ type: 'reconnecting' })).toEqual([]);
+  });
+
+  test.each([
+    ['resumed', 'transferred'],
+    ['left alone', 'peer_hung_up'],
+  ])('that failed, and is %s before a BYE, ends as %s', async (what, reason) => {
+    const { engine, events, peer, take, acceptInvite } = await registeredEngine();
+    const { callId, dialog } = await take();
+    engine.hold(callId, true);
+    await acceptInvite();
+    engine.transfer(callId, { number: '203' });
+    peer.reply(await peer.next({ method: 'REFER' }), 202);
+    await dialog.ask('NOTIFY', transferOutcome(486));
+    if (what === 'resumed') engine.hold(callId, false);
+    await dialog.ask('BYE');
+    expect(endsIn(events)).toMatchObject([{ reason }]);
+  });
+
+  test.each([
+    [481, { type: 'ended', reason: 'transferred' }],
+    [200, { type: 'transferFailed' }],
+  ])('whose answer went down with the socket is judged by the rescue’s %i', async (status, outcome) => {
+    const { engine, events, network, peer, take } = await registeredEngine();
+    engine.transfer((await take()).callId, { number: '203' });
+    await peer.next({ method: 'REFER' });
+    peer.habits.REFER = (request) => peer.reply(request, 500);
+    peer.habits.INVITE = (request) => peer.reply(request, status, { body: sdpOf() });
+    network.cut();
+    await pass(10_000);
+    expect([...events.seen({ type: 'transferFailed' }), ...endsIn(events)]).toMatchObject([outcome]);
   });
 
   test('names an incoming call as its far end knows it, and takes two hang-ups for success', async () => {

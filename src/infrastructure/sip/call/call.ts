@@ -1,4 +1,5 @@
 import type { EndReason } from '@/contracts/calls';
+import { SECOND_MS } from '@/contracts/limits';
 import type { Party } from '@/src/ports/call-engine.port';
 
 import { Lifetime } from '../lifetime';
@@ -26,6 +27,8 @@ const ORDINARY_ENDS: EndReason[] = [
   'caller_hung_up',
   'cancelled',
 ];
+/** One a second: time to plug a headset back in. */
+const MICROPHONE_RETRIES = 5;
 
 /** What the user knows as one call, over however many dialogs and peer connections it takes. */
 export abstract class Call implements CallCore {
@@ -69,6 +72,10 @@ export abstract class Call implements CallCore {
 
   get media(): MediaPath {
     return this.leg.negotiation.media;
+  }
+
+  get isRecovering(): boolean {
+    return this.recovery.isUnderWay;
   }
 
   abstract hangup(): void;
@@ -119,15 +126,24 @@ export abstract class Call implements CallCore {
     this.surroundings.emit({ type, reason, callId: this.id });
   }
 
-  protected openMicrophone(): void {
+  protected openMicrophone(retries = 0): void {
     this.surroundings.webRtc.openMicrophone().then(
       ({ track, release }) => {
-        this.life.keep(release);
-        if (this.life.ended) return;
+        const open = this.life.child();
+        open.keep(release);
+        if (open.ended) return;
         this.microphone = track;
         this.applyAudio();
+        // A headset was unplugged, or the permission taken away.
+        track.onended = () => {
+          open.end();
+          if (!this.life.ended) this.openMicrophone(MICROPHONE_RETRIES);
+        };
       },
-      () => this.finish('no_microphone'),
+      () => {
+        if (retries === 0) this.finish('no_microphone');
+        else this.life.after(SECOND_MS, () => this.openMicrophone(retries - 1));
+      },
     );
   }
 
@@ -148,10 +164,14 @@ export abstract class Call implements CallCore {
       referred: (refer, reply) =>
         this.successor ? reply(STATUS.requestPending) : void followTransfer(this, refer, reply),
       // The far end may hang up the old leg before the new one is answered.
-      ended: (reason) =>
-        this.successor ??
-        this.finish(this.isTransferring && reason === 'peer_hung_up' ? 'transferred' : reason),
+      ended: (reason) => this.successor ?? this.legEnded(reason),
     };
+  }
+
+  private legEnded(reason: EndReason): void {
+    // Asterisk meets an offer in a deserted call with a BYE.
+    const wasTakenAway = this.isTransferring || (this.mayBeDeserted && this.leg.negotiation.isOffering);
+    this.finish(wasTakenAway && reason === 'peer_hung_up' ? 'transferred' : reason);
   }
 
   private answered(): void {
@@ -182,7 +202,7 @@ export abstract class Call implements CallCore {
     if (this.successor !== leg) return;
     this.successor = null;
     if (leg.life.ended) {
-      if (this.leg.endReason) this.finish(this.leg.endReason);
+      if (this.leg.endReason) this.legEnded(this.leg.endReason);
       return;
     }
     this.switchTo(leg);

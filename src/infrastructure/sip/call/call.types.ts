@@ -36,6 +36,7 @@ export interface CallCore {
   readonly media: MediaPath;
   readonly peer: Party;
   readonly isAnswered: boolean;
+  readonly isRecovering: boolean;
   /** From our REFER until its outcome. */
   isTransferring: boolean;
   /** Just after a transfer has failed at its target. Asterisk has by then taken the caller away, and sends no BYE. */

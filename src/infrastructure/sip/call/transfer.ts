@@ -10,6 +10,7 @@ import type { CallCore } from './call.types';
 /** The target may ring for a while before the outcome is known. */
 const OUTCOME_WITHIN_MS = 2 * MINUTE_MS;
 const DESERTION_SHOWS_WITHIN_MS = 12 * SECOND_MS;
+const RESCUE_SHOWS_WITHIN_MS = 5 * SECOND_MS;
 
 /** RFC 5589 §6: blind, to a number. §7: attended, to the far end of another call. */
 export async function transfer(call: CallCore, target: string | CallCore | undefined): Promise<void> {
@@ -35,9 +36,16 @@ export async function transfer(call: CallCore, target: string | CallCore | undef
           // Asterisk says 503 for a target that is not registered.
           resolve(status_line.status_code === 503 ? STATUS.unavailable : status_line.status_code);
         },
-        requestFailed: ({ response }: { response: IncomingResponse | null }) =>
+        requestFailed: ({ response }: { response: IncomingResponse | null }) => {
+          const refusal = response?.status_code ?? STATUS.none;
+          // A REFER that did arrive gets a 500 when it is repeated on a new socket. The rescue shows if it worked.
+          if (refusal === STATUS.serverError && call.isRecovering) {
+            waiting.after(RESCUE_SHOWS_WITHIN_MS, () => resolve(refusal));
+            return;
+          }
           // Here a 603 declines the transfer itself; nobody is busy.
-          resolve(response?.status_code === 603 ? STATUS.forbidden : (response?.status_code ?? STATUS.none)),
+          resolve(refusal === 603 ? STATUS.forbidden : refusal);
+        },
       },
     });
   });
