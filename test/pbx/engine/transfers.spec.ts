@@ -44,3 +44,23 @@ test('an attended transfer joins two calls, whoever placed them, and each sees t
   expect(ada.seen({ type: 'peerChanged' })).toEqual([]);
   await expectNothingOpen(ada);
 });
+
+test('a client whom we rang hears the colleague who takes them over', async ({
+  newExtension,
+  newOutsideLine,
+}) => {
+  const [ada, bruno, client] = await Promise.all([newExtension(), newExtension(), newOutsideLine()]);
+  // Each phone numbers its packets from a random start, so one transfer proves little.
+  for (let transfers = 0; transfers < 4; transfers++) {
+    const caller = await ada.call(client.number);
+    await expectConversation(ada, client);
+    await ada.hold(caller, true);
+    const [asked, atBruno] = await connect(ada, bruno);
+    await ada.transfer(caller, { callId: asked });
+    await ada.next({ callId: caller, type: 'ended', reason: 'transferred' });
+    await expectConversation(bruno, client);
+    await bruno.hangup(atBruno);
+    await client.reaches('idle');
+  }
+  await expectNothingOpen(ada);
+});

@@ -208,6 +208,22 @@ describe('our transfer', () => {
     expect([...events.seen({ type: 'transferFailed' }), ...endsIn(events)]).toMatchObject([outcome]);
   });
 
+  test.each([200, 488])(
+    'first moves an outside party’s Opus call to G.711, which gets %i',
+    async (status) => {
+      const { engine, peer, place, take } = await registeredEngine();
+      const [colleague, client] = [await place(), await take({ from: '<sip:+14155550170@peer.test>' })];
+      peer.habits.INVITE = (request) => peer.reply(request, status, { body: sdpOf() });
+      engine.transfer(colleague.callId, { callId: client.callId });
+      const refer = await peer.next({ method: 'REFER' });
+      const [, moved] = peer.seen({ method: 'INVITE' });
+      expect(moved.headers.replaces).toContain(client.dialog.callId);
+      expect(moved.body).toContain('SAVPF 0 8\r');
+      const { callId } = status === 200 ? moved : client.dialog;
+      expect(decodeURIComponent(refer.headers['refer-to'])).toContain(`Replaces=${callId};`);
+    },
+  );
+
   test('names an incoming call as its far end knows it, and takes two hang-ups for success', async () => {
     const { engine, events, peer, place, take } = await registeredEngine();
     const [first, second] = [await place(), await take({ from: '<sip:203@peer.test>' })];

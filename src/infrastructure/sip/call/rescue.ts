@@ -47,6 +47,16 @@ export async function replaceDialog(
   return false;
 }
 
+/** Leaves the far end with no transcoder that would drop the next speaker's packets in the same way. */
+export function shedTranscoder(call: CallCore): Promise<void> {
+  return new Promise((resolve) => {
+    call.life.keep(resolve);
+    void replaceDialog(call, call.life)
+      .then(() => connects(call, call.life))
+      .then(() => resolve());
+  });
+}
+
 /** Resolves when an answered call has its signalling and its media again. It tries for as long as `life` lasts. */
 export async function rescue(call: CallCore, life: Lifetime): Promise<void> {
   // The far end takes no new INVITE while it misses the ACK for our last.

@@ -1,4 +1,5 @@
 import type { EndReason } from '@/contracts/calls';
+import { extensionField } from '@/contracts/fields';
 import { MINUTE_MS, SECOND_MS } from '@/contracts/limits';
 
 import { dialogName, type IncomingRequest, type IncomingResponse, sendInDialog } from '../jssip-internals';
@@ -6,15 +7,31 @@ import { addressOf, isDiallable, replacesHeaders, toOneLine } from '../wire/head
 import { readReferTarget } from '../wire/parties';
 import { isSuccess, reasonOfStatus, STATUS } from '../wire/statuses';
 import type { CallCore } from './call.types';
+import { shedTranscoder } from './rescue';
 
 /** The target may ring for a while before the outcome is known. */
 const OUTCOME_WITHIN_MS = 2 * MINUTE_MS;
 const DESERTION_SHOWS_WITHIN_MS = 12 * SECOND_MS;
 const RESCUE_SHOWS_WITHIN_MS = 5 * SECOND_MS;
 
+/** Trunks speak G.711. */
+const isTranscoded = ({ peer, media }: CallCore): boolean =>
+  !media.speaksG711 && !extensionField.safeParse(peer.number).success;
+
 /** RFC 5589 §6: blind, to a number. §7: attended, to the far end of another call. */
 export async function transfer(call: CallCore, target: string | CallCore | undefined): Promise<void> {
   if (!call.isAnswered || call.isTransferring) return;
+  const joined = typeof target === 'object' && target !== call && target.isAnswered ? [call, target] : [];
+  const transcoded = joined.filter((each) => isTranscoded(each) && !each.isRecovering);
+  if (transcoded.length === 0) return sendRefer(call, target);
+
+  call.isTransferring = true;
+  await call.life.during(Promise.all(transcoded.map(shedTranscoder)));
+  call.isTransferring = false;
+  return sendRefer(call, joined.some(({ life }) => life.ended) ? undefined : target);
+}
+
+async function sendRefer(call: CallCore, target: string | CallCore | undefined): Promise<void> {
   const refuse = (reason: EndReason): void => call.tell({ type: 'transferFailed', reason });
   const address = target && referAddress(call, target);
   if (!target || !address) return refuse(typeof target === 'string' ? 'unknown_number' : 'unavailable');

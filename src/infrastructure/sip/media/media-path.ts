@@ -1,7 +1,7 @@
 import type { SdpType } from '../jssip-internals';
 import { Lifetime } from '../lifetime';
 import type { WebRtc } from '../platform.types';
-import { asTwoWay, isHolding, isTwoWay, withoutCandidates } from '../wire/sdp';
+import { asTwoWay, isHolding, isTwoWay, prefersG711, withoutCandidates } from '../wire/sdp';
 import { gatheredDescription, hasCandidate, type IceServers } from './ice-gathering';
 import { type MediaStats, NO_STATS, summarize } from './media-stats';
 
@@ -35,6 +35,10 @@ export class MediaPath {
 
   get isHeldByPeer(): boolean {
     return isHolding(this.made?.remoteDescription?.sdp ?? '');
+  }
+
+  get speaksG711(): boolean {
+    return prefersG711(this.made?.remoteDescription?.sdp ?? '');
   }
 
   /** Gathers for a call that may be placed. A failure shows when the offer is asked for. */

@@ -21,6 +21,8 @@ export const withoutCandidates = (sdp: string): string =>
 export const withOnlyG711 = (sdp: string): string =>
   sdp.replace(/^(m=audio \S+ \S+) .*/m, '$1 0 8').replace(/^a=(rtpmap|fmtp|rtcp-fb):(?![08] ).*\r\n/gm, '');
 
+export const prefersG711 = (sdp: string): boolean => /^m=audio \S+ \S+ [08]\b/m.test(sdp);
+
 /** RFC 3264 §8: a dialog keeps one origin with a rising version, whichever peer connection speaks. */
 export function createOriginStamp(): (sdp: string) => string {
   let sessionId: string | undefined;
