@@ -224,6 +224,17 @@ describe('our transfer', () => {
     },
   );
 
+  test('goes ahead when the socket drops during that move', async () => {
+    const { engine, network, peer, place, take } = await registeredEngine();
+    const [colleague, client] = [await place(), await take({ from: '<sip:+14155550170@peer.test>' })];
+    engine.transfer(colleague.callId, { callId: client.callId });
+    await peer.next({ method: 'INVITE' });
+    peer.habits.INVITE = (request) => peer.reply(request, 200, { body: sdpOf() });
+    network.cut();
+    await pass(5000);
+    expect(peer.seen({ method: 'REFER' })).toHaveLength(1);
+  });
+
   test('names an incoming call as its far end knows it, and takes two hang-ups for success', async () => {
     const { engine, events, peer, place, take } = await registeredEngine();
     const [first, second] = [await place(), await take({ from: '<sip:203@peer.test>' })];

@@ -48,13 +48,23 @@ export async function replaceDialog(
 }
 
 /** Leaves the far end with no transcoder that would drop the next speaker's packets in the same way. */
-export function shedTranscoder(call: CallCore): Promise<void> {
-  return new Promise((resolve) => {
-    call.life.keep(resolve);
-    void replaceDialog(call, call.life)
-      .then(() => connects(call, call.life))
-      .then(() => resolve());
-  });
+export async function shedTranscoder(call: CallCore, life: Lifetime): Promise<void> {
+  for (let isDone = false; !isDone;) {
+    await untilRecovered(call, life);
+    if (call.life.ended) return;
+    const attempt = call.life.child();
+    void replaceDialog(call, attempt)
+      .then(() => connects(call, attempt))
+      .then(() => attempt.end());
+    // An answer would go to a socket that is gone, so give way to the rescue and begin again.
+    while (!attempt.ended && !call.isRecovering) await life.wait(CONNECT_POLL_MS);
+    isDone = attempt.ended;
+    attempt.end();
+  }
+}
+
+export async function untilRecovered(call: CallCore, life: Lifetime): Promise<void> {
+  while (call.isRecovering && !call.life.ended) await life.wait(CONNECT_POLL_MS);
 }
 
 /** Resolves when an answered call has its signalling and its media again. It tries for as long as `life` lasts. */

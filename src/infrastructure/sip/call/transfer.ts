@@ -7,7 +7,7 @@ import { addressOf, isDiallable, replacesHeaders, toOneLine } from '../wire/head
 import { readReferTarget } from '../wire/parties';
 import { isSuccess, reasonOfStatus, STATUS } from '../wire/statuses';
 import type { CallCore } from './call.types';
-import { shedTranscoder } from './rescue';
+import { shedTranscoder, untilRecovered } from './rescue';
 
 /** The target may ring for a while before the outcome is known. */
 const OUTCOME_WITHIN_MS = 2 * MINUTE_MS;
@@ -22,11 +22,12 @@ const isTranscoded = ({ peer, media }: CallCore): boolean =>
 export async function transfer(call: CallCore, target: string | CallCore | undefined): Promise<void> {
   if (!call.isAnswered || call.isTransferring) return;
   const joined = typeof target === 'object' && target !== call && target.isAnswered ? [call, target] : [];
-  const transcoded = joined.filter((each) => isTranscoded(each) && !each.isRecovering);
+  const transcoded = joined.filter(isTranscoded);
   if (transcoded.length === 0) return sendRefer(call, target);
 
   call.isTransferring = true;
-  await call.life.during(Promise.all(transcoded.map(shedTranscoder)));
+  await Promise.all(transcoded.map((each) => shedTranscoder(each, call.life)));
+  await Promise.all(joined.map((each) => untilRecovered(each, call.life)));
   call.isTransferring = false;
   return sendRefer(call, joined.some(({ life }) => life.ended) ? undefined : target);
 }
