@@ -45,13 +45,16 @@ test('an attended transfer joins two calls, whoever placed them, and each sees t
   await expectNothingOpen(ada);
 });
 
-test('a client whom we rang hears the colleague who takes them over', async ({
+test('a client or a desk phone that we rang hears the colleague who takes it over', async ({
+  asterisk,
+  newDeskPhone,
   newExtension,
   newOutsideLine,
 }) => {
-  const [ada, bruno, client] = await Promise.all([newExtension(), newExtension(), newOutsideLine()]);
+  const desk = await newDeskPhone(asterisk.logins[3]);
+  const [ada, bruno, outside] = await Promise.all([newExtension(), newExtension(), newOutsideLine()]);
   // Each phone numbers its packets from a random start, so one transfer proves little.
-  for (let transfers = 0; transfers < 4; transfers++) {
+  for (const client of [outside, desk].flatMap((party) => Array(4).fill(party))) {
     const caller = await ada.call(client.number);
     await expectConversation(ada, client);
     await ada.hold(caller, true);

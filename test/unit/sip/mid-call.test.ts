@@ -209,18 +209,30 @@ describe('our transfer', () => {
   });
 
   test.each([200, 488])(
-    'first moves an outside party’s Opus call to G.711, which gets %i',
+    'first moves both Opus calls to G.711, which gets %i, and sends no packets until it has failed',
     async (status) => {
       const { engine, peer, place, take } = await registeredEngine();
       const [colleague, client] = [await place(), await take({ from: '<sip:+14155550170@peer.test>' })];
       peer.habits.INVITE = (request) => peer.reply(request, status, { body: sdpOf() });
       engine.transfer(colleague.callId, { callId: client.callId });
       const refer = await peer.next({ method: 'REFER' });
-      const [, moved] = peer.seen({ method: 'INVITE' });
-      expect(moved.headers.replaces).toContain(client.dialog.callId);
-      expect(moved.body).toContain('SAVPF 0 8\r');
-      const { callId } = status === 200 ? moved : client.dialog;
+      const moves = [colleague, client].map(({ dialog }) =>
+        peer
+          .seen({ method: 'INVITE' })
+          .find(({ headers }) => headers.replaces?.startsWith(`${dialog.callId};`)),
+      );
+      for (const { body } of moves) expect(body).toContain('SAVPF 0 8\r');
+      const { callId } = status === 200 ? moves[1] : client.dialog;
       expect(decodeURIComponent(refer.headers['refer-to'])).toContain(`Replaces=${callId};`);
+
+      const sentTracks = () =>
+        media.connections
+          .filter(({ connectionState }) => connectionState !== 'closed')
+          .map(({ transceivers }) => transceivers[0].sender.track);
+      expect(sentTracks()).toEqual([null, null]);
+      peer.reply(refer, 403);
+      await pass(100);
+      expect(sentTracks()).toEqual(media.microphones);
     },
   );
 
@@ -238,6 +250,7 @@ describe('our transfer', () => {
   test('names an incoming call as its far end knows it, and takes two hang-ups for success', async () => {
     const { engine, events, peer, place, take } = await registeredEngine();
     const [first, second] = [await place(), await take({ from: '<sip:203@peer.test>' })];
+    peer.habits.INVITE = (request) => peer.reply(request, 488);
     engine.transfer(first.callId, { callId: second.callId });
     const refer = await peer.next({ method: 'REFER' });
     const ourTag = second.answer.headers.to.split('tag=')[1];

@@ -47,6 +47,7 @@ export abstract class Call implements CallCore {
   private successor: Leg | null = null;
   private microphone: MediaStreamTrack | null = null;
   private isMuted = false;
+  private isSending = true;
 
   constructor(
     private readonly id: string,
@@ -94,10 +95,15 @@ export abstract class Call implements CallCore {
     this.applyAudio();
   }
 
-  applyAudio(): void {
+  setSending(sending: boolean): void {
+    this.isSending = sending;
+    this.applyAudio();
+  }
+
+  applyAudio(media: MediaPath = this.media): void {
     // Mute belongs to the track, so no renegotiation or new peer connection can undo it.
     if (this.microphone) this.microphone.enabled = !this.isMuted && !this.hold.isOn;
-    this.media.setAudio(this.microphone, !this.hold.isOn);
+    media.setAudio(this.isSending ? this.microphone : null, !this.hold.isOn);
   }
 
   tell(news: CallNews): void {
@@ -194,7 +200,7 @@ export abstract class Call implements CallCore {
   private beginSuccessor(media: MediaPath): Leg {
     this.successor?.life.end();
     this.successor = new Leg(this.life.child(), this.line, media);
-    media.setAudio(this.microphone, !this.hold.isOn);
+    this.applyAudio(media);
     return this.successor;
   }
 

@@ -45,6 +45,8 @@ export interface CallCore {
   identify(peer: Party): void;
   /** Brings the microphone and the far end's sound in line with mute and hold. */
   applyAudio(): void;
+  /** Unlike mute, which sends silence, this stops the packets. */
+  setSending(sending: boolean): void;
   /** Dials another leg, and carries the call on there if it is answered. Resolves with the final status. */
   moveTo(life: Lifetime, move: Move): Promise<number>;
   finish(reason: EndReason): void;

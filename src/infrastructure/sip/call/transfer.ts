@@ -1,5 +1,4 @@
 import type { EndReason } from '@/contracts/calls';
-import { extensionField } from '@/contracts/fields';
 import { MINUTE_MS, SECOND_MS } from '@/contracts/limits';
 
 import { dialogName, type IncomingRequest, type IncomingResponse, sendInDialog } from '../jssip-internals';
@@ -14,22 +13,28 @@ const OUTCOME_WITHIN_MS = 2 * MINUTE_MS;
 const DESERTION_SHOWS_WITHIN_MS = 12 * SECOND_MS;
 const RESCUE_SHOWS_WITHIN_MS = 5 * SECOND_MS;
 
-/** Trunks speak G.711. */
-const isTranscoded = ({ peer, media }: CallCore): boolean =>
-  !media.speaksG711 && !extensionField.safeParse(peer.number).success;
+/** Trunks and many desk phones speak only G.711, and nothing tells us what the far end is. */
+const mayBeTranscoded = ({ media }: CallCore): boolean => !media.speaksG711;
 
 /** RFC 5589 §6: blind, to a number. §7: attended, to the far end of another call. */
 export async function transfer(call: CallCore, target: string | CallCore | undefined): Promise<void> {
   if (!call.isAnswered || call.isTransferring) return;
   const joined = typeof target === 'object' && target !== call && target.isAnswered ? [call, target] : [];
-  const transcoded = joined.filter(isTranscoded);
+  const transcoded = joined.filter(mayBeTranscoded);
   if (transcoded.length === 0) return sendRefer(call, target);
 
   call.isTransferring = true;
+  // A far end on Opus now gets a new transcoder, which must see none of our sequence numbers.
+  const handingOver = call.life.child();
+  for (const each of transcoded) {
+    each.setSending(false);
+    handingOver.keep(() => each.setSending(true));
+  }
   await Promise.all(transcoded.map((each) => shedTranscoder(each, call.life)));
   await Promise.all(joined.map((each) => untilRecovered(each, call.life)));
   call.isTransferring = false;
-  return sendRefer(call, joined.some(({ life }) => life.ended) ? undefined : target);
+  await sendRefer(call, joined.some(({ life }) => life.ended) ? undefined : target);
+  handingOver.end();
 }
 
 async function sendRefer(call: CallCore, target: string | CallCore | undefined): Promise<void> {
